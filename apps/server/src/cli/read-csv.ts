@@ -74,7 +74,10 @@ export function readCsv(
       relax_column_count: true,
       relax_quotes: true,
       skip_records_with_empty_values: true,
-      on_record: (cells: string[], { lines }) => void handleRow(cells, lines),
+      on_record: (cells: string[], { lines }) => {
+        handleRow(cells, lines);
+        return null; // Keeps the parser from accumulating rows.
+      },
     });
   } catch (error) {
     if (error instanceof CsvError) throw new InputError(`${source.fileName}: ${error.message}`);
