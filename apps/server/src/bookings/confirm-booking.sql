@@ -1,0 +1,102 @@
+create function app.notify_reservation_outcome(
+  settled reservation, booking_ids uuid[], confirmed_dates date[], full_dates date[]
+) returns void
+language plpgsql as $$
+declare
+  link text := app.get_trips_link(booking_ids);
+begin
+  if full_dates is not null then
+    perform app.send_notice(settled.rider_id, 'run_full', 'Run full',
+      concat(
+        format('No seat on %s: run full. You can join the waitlist.', app.format_dates(full_dates)),
+        ' ' || app.format_count(cardinality(confirmed_dates), 'other trip') || ' confirmed.'),
+      link);
+  elsif confirmed_dates is not null and settled.source = 'waitlist' then
+    perform app.send_notice(settled.rider_id, 'waitlist_seat', 'You have a seat',
+      format('A seat came free on %s and it is yours. If you no longer need it, you can still cancel for free.',
+        app.format_dates(confirmed_dates)),
+      link);
+  elsif confirmed_dates is not null and settled.source in ('rider', 'console') then
+    perform app.send_notice(settled.rider_id, 'confirmed',
+      app.format_count(cardinality(confirmed_dates), 'trip') || ' confirmed',
+      format('Your seat is booked for %s.', app.format_dates(confirmed_dates)), link);
+  end if;
+end $$;
+
+-- Confirms or refuses each requested booking of these reservations.
+create function app.settle_reservations(reservation_ids uuid[]) returns void
+language plpgsql as $$
+declare
+  run_ids uuid[] := array(
+    select booking.run_id
+    from reservation
+    join booking on booking.rider_id = reservation.rider_id
+      and booking.pickup_at > reservation.created_at
+      and booking.reservation_id = reservation.id
+    where reservation.id = any (reservation_ids)
+  );
+  outcome record;
+begin
+  -- Seats are counted in a later statement than the lock: this one's snapshot predates its wait.
+  perform from run where id = any (run_ids) order by id for no key update;
+
+  for outcome in
+    -- Older requests of other reservations count as ahead, so jobs may run in any order.
+    with queue as (
+      select id, run_id, reservation_id,
+        row_number() over (partition by run_id order by created_at, sequence_number) as position
+      from booking
+      where run_id = any (run_ids) and status = 'requested'
+    ),
+    decision as (
+      select queue.id, run.date, case
+        when run.status = 'cancelled' then 'run_cancelled'
+        when run.status <> 'scheduled' then 'run_started'
+        -- The waitlist has waited longer than any new request.
+        when run.seats_taken + case when source = 'waitlist' then 1 else position end
+          > run.vehicle_capacity then 'run_full'
+      end::cancel_reason as refusal
+      from queue
+      join reservation on reservation.id = queue.reservation_id
+      join run on run.id = queue.run_id
+      where reservation.id = any (reservation_ids)
+    ),
+    settled as (
+      update booking set
+        status = case when refusal is null then 'confirmed' else 'cancelled' end::booking_status,
+        cancel_reason = refusal
+      from decision
+      where booking.id = decision.id and booking.cancel_reason is null
+      returning booking.id, booking.reservation_id, decision.date, refusal
+    )
+    select
+      reservation_id,
+      array_agg(id) as booking_ids,
+      array_agg(date) filter (where refusal is null) as confirmed_dates,
+      array_agg(date) filter (where refusal = 'run_full') as full_dates
+    from settled
+    group by reservation_id
+  loop
+    perform app.notify_reservation_outcome(
+      reservation, outcome.booking_ids, outcome.confirmed_dates, outcome.full_dates)
+    from reservation where id = outcome.reservation_id;
+  end loop;
+
+  update reservation set settled_at = get_current_time() where id = any (reservation_ids);
+end $$;
+
+-- The confirm_booking job. Returns how many reservations it settled.
+create function app.confirm_booking(batch_size int) returns int
+language plpgsql as $$
+declare
+  reservation_ids uuid[] := array(
+    select id from reservation where settled_at is null
+    order by created_at limit batch_size
+    for no key update skip locked
+  );
+begin
+  if cardinality(reservation_ids) > 0 then
+    perform app.settle_reservations(reservation_ids);
+  end if;
+  return cardinality(reservation_ids);
+end $$;

@@ -1,0 +1,79 @@
+-- Confirmed trips near their pickup, with the van's expected arrival if a fresh fix gives one.
+create view app.imminent_trip as
+select
+  booking.id,
+  booking.rider_id,
+  booking.created_at,
+  booking.pickup_at,
+  booking.pickup_name,
+  run.status as run_status,
+  run.departs_at,
+  run.time_zone,
+  run.vehicle_plate,
+  profile.reminders_enabled,
+  case
+    when (select live_tracking_enabled from setting)
+      and last_fix_at >= get_current_time() - interval '2 minutes'
+    then last_fix_at + (eta_seconds ->> booking.pickup_stop_id::text)::float8 * interval '1 second'
+  end as expected_at
+from run
+join booking on booking.run_id = run.id
+join profile on profile.id = booking.rider_id
+left join run_tracking on run_tracking.run_id = run.id
+where run.status in ('scheduled', 'in_progress')
+  and run.departs_at <= get_current_time() + interval '90 minutes'
+  and booking.status = 'confirmed'
+  and not booking.is_not_coming;
+
+create function app.send_timely_notices() returns void
+language plpgsql as $$
+declare
+  now timestamptz := get_current_time();
+  trip app.imminent_trip;
+  link text;
+  reminder_at timestamptz;
+begin
+  -- One server at a time; the others have nothing to add.
+  if not pg_try_advisory_xact_lock(hashtext('send_timely_notices')) then
+    return;
+  end if;
+
+  for trip in select * from app.imminent_trip loop
+    link := app.get_trips_link(array[trip.id]);
+    reminder_at := app.get_cancellation_deadline(trip.pickup_at) - interval '30 minutes';
+
+    -- Someone who has only just booked needs no reminder.
+    if trip.reminders_enabled and app.can_cancel_free(trip.pickup_at)
+      and reminder_at between trip.created_at and now
+    then
+      perform app.send_notice(trip.rider_id, 'cancellation_reminder',
+        format('Your van is at %s', app.format_time(trip.pickup_at, trip.time_zone)),
+        format('Change of plans? Free cancellation closes at %s.',
+          app.format_time(app.get_cancellation_deadline(trip.pickup_at), trip.time_zone)),
+        link, once_per => trip.id::text);
+    end if;
+
+    -- A van that is early waits, so the notice never comes long before the timetabled pickup.
+    if trip.reminders_enabled and trip.expected_at is not null
+      and greatest(trip.expected_at, trip.pickup_at) <= now + interval '5 minutes'
+    then
+      perform app.send_notice(trip.rider_id, 'van_near', 'Your van is about 5 minutes away',
+        concat(format('Head to %s.', trip.pickup_name), ' Look for ' || trip.vehicle_plate || '.'),
+        link, once_per => trip.id::text);
+    end if;
+
+    if trip.expected_at >= trip.pickup_at + interval '10 minutes' then
+      perform app.send_notice(trip.rider_id, 'running_late', 'Your van is running late',
+        format('We now expect it at %s at about %s. Your price stays the same.',
+          trip.pickup_name, app.format_time(trip.expected_at, trip.time_zone)),
+        link, once_per => trip.id::text);
+    elsif trip.run_status = 'scheduled'
+      and now between trip.departs_at + interval '10 minutes' and trip.pickup_at + interval '1 hour'
+    then
+      perform app.send_notice(trip.rider_id, 'running_late', 'Your van is running late',
+        format('It was due to set off at %s, and we have not heard that it has.',
+          app.format_time(trip.departs_at, trip.time_zone)),
+        link, once_per => trip.id::text);
+    end if;
+  end loop;
+end $$;

@@ -1,0 +1,27 @@
+-- With `once_per`, a user gets one notice of this kind for that value, however often this is called.
+create function app.send_notice(
+  recipient_id uuid, kind text, title text, body text, link text, once_per text default null
+) returns void
+language plpgsql as $$
+begin
+  insert into notice (user_id, kind, title, body, link, is_trip_change, deduplication_key, push_due_at)
+  select
+    recipient_id, kind, title, body, link,
+    kind in (
+      'run_full', 'trip_cancelled', 'trip_changed', 'van_changed', 'waitlist_seat',
+      'standing_paused', 'price_rise', 'operator_message'
+    ),
+    kind || ':' || once_per,
+    case when exists (select from push_token where user_id = recipient_id) then get_current_time() end
+  where recipient_id is not null
+  on conflict do nothing;
+
+  if found then
+    perform app.publish_user_change(recipient_id, 'notices');
+  end if;
+end $$;
+
+-- A notice about one trip opens its ticket; one about several opens My Trips.
+create function app.get_trips_link(booking_ids uuid[]) returns text
+language sql immutable
+return case when cardinality(booking_ids) = 1 then '/ticket/' || booking_ids[1]::text else '/trips' end;
