@@ -1,30 +1,34 @@
 import type { LatLng } from '../geo';
-import { findFloorIndex, getFraction } from './interpolate';
+import { findFloorIndex, getFraction, interpolate } from './interpolate';
 import type { RouteLine } from './route-line';
 import { createProjector } from './segment';
 
-/** A position at `meters` along the line, which is `offsetMeters` away from the matched point. */
-export type LineMatch = { meters: number; offsetMeters: number };
+/** The position at `meters` along the line, which is `offsetMeters` away from the matched point. */
+type LineMatch = { meters: number; offsetMeters: number; isOnRoute: boolean };
+
+/** The error that an ordinary fix may have. */
+export const GPS_NOISE_METERS = 50;
 
 /** Maximum offset of a fix that is on a known road. */
 const ROAD_CORRIDOR_METERS = 100;
 
-/** Maximum offset from a straight leg, as a share of its length: the real road bends away. */
+/** Extra offset from a straight leg, as a share of its length, because the real road bends away. */
 const STRAIGHT_CORRIDOR_SHARE = 0.4;
 
-/** Metres of offset that one metre of advance costs, so that the nearer of two passes wins. */
+/** Metres of offset that one metre of advance costs, so that the earlier of two passes wins. */
 const ADVANCE_COST = 0.1;
 
-function getCorridorMeters(line: RouteLine, segmentIndex: number): number {
-  const startMeters = line.pointMeters[segmentIndex]!;
-  if (!line.isStraightLeg[findFloorIndex(line.stopMeters, startMeters)]) {
-    return ROAD_CORRIDOR_METERS;
-  }
-  const legMeters = line.pointMeters[segmentIndex + 1]! - startMeters;
-  return ROAD_CORRIDOR_METERS + legMeters * STRAIGHT_CORRIDOR_SHARE;
+function getCorridorMeters(line: RouteLine, startMeters: number, endMeters: number): number {
+  const isStraight = line.isStraightLeg[findFloorIndex(line.stopMeters, startMeters)];
+  const bendMeters = isStraight ? (endMeters - startMeters) * STRAIGHT_CORRIDOR_SHARE : 0;
+  return ROAD_CORRIDOR_METERS + bendMeters;
 }
 
-/** One match for each time that `line` passes `point` between `fromMeters` and `toMeters`. */
+function getMatchCost({ meters, offsetMeters }: LineMatch): number {
+  return offsetMeters + meters * ADVANCE_COST;
+}
+
+/** One match for each time that `line` passes `point` within the range, most likely first. */
 export function findMatches(
   line: RouteLine,
   point: LatLng,
@@ -46,14 +50,14 @@ export function findMatches(
       getFraction(startMeters, endMeters, toMeters),
     );
     const isLocalMinimum = (isApproaching || fraction > 0) && (fraction < 1 || index === lastIndex);
-    if (isLocalMinimum && offsetMeters <= getCorridorMeters(line, index)) {
-      matches.push({ meters: startMeters + (endMeters - startMeters) * fraction, offsetMeters });
+    if (isLocalMinimum) {
+      matches.push({
+        meters: interpolate(startMeters, endMeters, fraction),
+        offsetMeters,
+        isOnRoute: offsetMeters <= getCorridorMeters(line, startMeters, endMeters),
+      });
     }
     isApproaching = fraction === 1;
   }
   return matches.sort((first, second) => getMatchCost(first) - getMatchCost(second));
-}
-
-function getMatchCost({ meters, offsetMeters }: LineMatch): number {
-  return offsetMeters + meters * ADVANCE_COST;
 }

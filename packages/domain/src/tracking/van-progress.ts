@@ -1,51 +1,150 @@
 import { getDistanceMeters, type LatLng } from '../geo';
-import { getFraction, interpolate } from './interpolate';
-import { findMatches } from './match-line';
-import { getLengthMeters, type RouteLine } from './route-line';
+import {
+  findExpectedJoin,
+  findUnexpectedJoin,
+  isPlausibleProgress,
+  updateJoinCandidates,
+  type JoinCandidate,
+} from './join-route';
+import { findMatches, GPS_NOISE_METERS } from './match-line';
+import { getLengthMeters, getPointAtMeters, type RouteLine } from './route-line';
+import { extendTrail, getPassingTimeMs, type TrailPoint } from './trail';
 
 export type Fix = LatLng & { recordedAtMs: number };
-
-/** The van was `meters` along the line at `atMs`. */
-export type TrailPoint = { atMs: number; meters: number };
-
-/** A part of the line that a van off the route has followed from `startMeters` to `meters`. */
-type JoinCandidate = { startMeters: number; meters: number };
 
 /** All that is needed to handle a run's next fix. Its size does not depend on the fix count. */
 export type VanProgress = {
   /** The newest accepted fix by recorded time. */
   lastFix: Fix;
-  /** Distance along the line: 0 until the van joins the route, and held during a detour. */
+  /** Distance along the line: 0 until the van joins the route, and approximate on a detour. */
   meters: number;
-  /** The part of `meters` that a later fix cannot take back. Never decreases. */
+  /** The part of `meters` that a later fix cannot revert. Never decreases. */
   confirmedMeters: number;
   /** True on the way to the first stop and on a detour: the van is at `lastFix`, not `meters`. */
   isOffRoute: boolean;
   /** Never decreases. The last stop counts once the van has reached it. */
   departedStopCount: number;
-  /** Null for a stop that is still ahead, or that was passed before the van joined the route. */
+  /** Null for a stop that is ahead, or was passed before tracking began or during a long gap. */
   stopArrivalsMs: (number | null)[];
-  /** Thinned positions within `TRAIL_MS`, oldest first. Empty until the van joins the route. */
+  /** Recent positions on the route, oldest first. Empty until the van joins the route. */
   trail: TrailPoint[];
   joinCandidates: JoinCandidate[];
 };
 
 /** A van has arrived when it is this far short of a stop. */
 export const ARRIVAL_METERS = 30;
+
 /** A van has departed when it is this far past a stop. */
 export const DEPARTURE_METERS = 60;
-export const TRAIL_MS = 5 * 60_000;
 
-const TRAIL_INTERVAL_MS = 15_000;
-const GPS_NOISE_METERS = 50;
+/** 140 km/h. */
 const MAX_METERS_PER_MS = 140 / 3600;
-const MAX_AVERAGE_METERS_PER_MS = 60 / 3600;
-/** After this interval a fix is trusted without a second one to confirm it. */
-const SPARSE_INTERVAL_MS = 30_000;
-const MAX_JOIN_CANDIDATES = 4;
 
-function getReachMeters(intervalMs: number): number {
-  return 2 * GPS_NOISE_METERS + intervalMs * MAX_METERS_PER_MS;
+/** How far apart noise alone can put two fixes. */
+const NOISE_SPREAD_METERS = 2 * GPS_NOISE_METERS;
+
+/** Road that a van can cover without any displacement, as in a U-turn or around a block. */
+const TURNAROUND_METERS = 500;
+
+/** After this interval a fix is never dropped as a jump, and may count without a second one. */
+const SPARSE_INTERVAL_MS = 30_000;
+
+function createProgress(line: RouteLine, fix: Fix): VanProgress {
+  return {
+    lastFix: fix,
+    meters: 0,
+    confirmedMeters: 0,
+    isOffRoute: true,
+    departedStopCount: 0,
+    stopArrivalsMs: line.stopMeters.map(() => null),
+    trail: [],
+    joinCandidates: [],
+  };
+}
+
+function getReachMeters(from: Fix, to: Fix): number {
+  return NOISE_SPREAD_METERS + (to.recordedAtMs - from.recordedAtMs) * MAX_METERS_PER_MS;
+}
+
+function isJump(from: Fix, to: Fix): boolean {
+  const isSparse = to.recordedAtMs - from.recordedAtMs >= SPARSE_INTERVAL_MS;
+  return !isSparse && getDistanceMeters(from, to) > getReachMeters(from, to);
+}
+
+function findFirstStopMatches(line: RouteLine, fix: Fix) {
+  return findMatches(line, fix, 0, DEPARTURE_METERS).filter(
+    ({ meters, offsetMeters }) => meters <= ARRIVAL_METERS && offsetMeters <= NOISE_SPREAD_METERS,
+  );
+}
+
+/** Matches on the part of the line that the van can have reached from `last`, at any speed. */
+function findOnwardMatches(line: RouteLine, previous: VanProgress, last: TrailPoint, fix: Fix) {
+  const displacementMeters = getDistanceMeters(getPointAtMeters(line, last.meters), fix);
+  const toMeters = last.meters + 2 * displacementMeters + TURNAROUND_METERS;
+  return findMatches(line, fix, previous.confirmedMeters - GPS_NOISE_METERS, toMeters);
+}
+
+/** One outlier must not depart a stop, so progress normally counts once two fixes agree on it. */
+function getConfirmedMeters(previous: VanProgress, point: TrailPoint): number {
+  const last = previous.trail.at(-1);
+  if (!last) return 0;
+  const isTrusted =
+    point.atMs - last.atMs >= SPARSE_INTERVAL_MS && isPlausibleProgress(last, point);
+  return Math.max(
+    Math.min(last.meters, point.meters),
+    isTrusted ? point.meters - NOISE_SPREAD_METERS : 0,
+  );
+}
+
+function countDepartedStops(line: RouteLine, meters: number, confirmedMeters: number): number {
+  const endMeters = getLengthMeters(line) - ARRIVAL_METERS;
+  const hasReachedEnd = meters >= endMeters && confirmedMeters >= endMeters - NOISE_SPREAD_METERS;
+  return line.stopMeters.filter(
+    (stopMeters) => hasReachedEnd || confirmedMeters >= stopMeters + DEPARTURE_METERS,
+  ).length;
+}
+
+function getStopArrivalsMs(line: RouteLine, previous: VanProgress, point: TrailPoint) {
+  const last = previous.trail.at(-1);
+  return line.stopMeters.map((stopMeters, index) => {
+    const arrivalMeters = stopMeters - ARRIVAL_METERS;
+    if (point.meters < arrivalMeters) return null;
+    if (!last) return point.meters < stopMeters + DEPARTURE_METERS ? point.atMs : null;
+    if (last.meters >= arrivalMeters) return previous.stopArrivalsMs[index] ?? null;
+    return getPassingTimeMs(last, point, arrivalMeters);
+  });
+}
+
+function moveAlongLine(
+  line: RouteLine,
+  previous: VanProgress,
+  fix: Fix,
+  match: { meters: number; confirmedMeters?: number },
+): VanProgress {
+  const meters = Math.max(match.meters, previous.confirmedMeters);
+  const point = { atMs: fix.recordedAtMs, meters };
+  const confirmedMeters = Math.max(getConfirmedMeters(previous, point), match.confirmedMeters ?? 0);
+  const departedStopCount = countDepartedStops(line, meters, confirmedMeters);
+  return {
+    lastFix: fix,
+    meters,
+    confirmedMeters,
+    isOffRoute: false,
+    departedStopCount: Math.max(departedStopCount, previous.departedStopCount),
+    stopArrivalsMs: getStopArrivalsMs(line, previous, point),
+    trail: extendTrail(previous.trail, point),
+    joinCandidates: [],
+  };
+}
+
+function findJoin(progress: VanProgress, scheduledDepartureMs: number | null) {
+  const { joinCandidates, departedStopCount, trail } = progress;
+  const atMs = progress.lastFix.recordedAtMs;
+  if (departedStopCount === 0 && scheduledDepartureMs !== null) {
+    return findExpectedJoin(joinCandidates, { atMs: scheduledDepartureMs, meters: 0 }, atMs);
+  }
+  const origin = trail.at(-1) ?? { atMs, meters: 0 };
+  return findExpectedJoin(joinCandidates, origin, atMs) ?? findUnexpectedJoin(joinCandidates);
 }
 
 /**
@@ -60,70 +159,31 @@ export function advanceProgress(
   scheduledDepartureMs: number | null = null,
 ): VanProgress {
   const fix = { lat, lng, recordedAtMs };
-  const previous: VanProgress = progress ?? {
-    lastFix: fix,
-    meters: 0,
-    confirmedMeters: 0,
-    isOffRoute: true,
-    departedStopCount: 0,
-    stopArrivalsMs: line.stopMeters.map(() => null),
-    trail: [],
-    joinCandidates: [],
-  };
-  const intervalMs = recordedAtMs - previous.lastFix.recordedAtMs;
-  const movedMeters = getDistanceMeters(previous.lastFix, fix);
-  const isSparse = intervalMs >= SPARSE_INTERVAL_MS;
-  if (progress && intervalMs <= 0) return progress;
-  if (!isSparse && movedMeters > getReachMeters(intervalMs)) return previous;
+  if (progress && recordedAtMs <= progress.lastFix.recordedAtMs) return progress;
+  if (progress && isJump(progress.lastFix, fix)) return progress;
 
+  const previous = progress ?? createProgress(line, fix);
   const last = previous.trail.at(-1);
-  const fromMeters = previous.confirmedMeters - GPS_NOISE_METERS;
-  let matched = last
-    ? findMatches(line, fix, fromMeters, previous.meters + getReachMeters(intervalMs))[0]?.meters
-    : findMatches(line, fix, 0, 2 * GPS_NOISE_METERS).find((m) => m.meters <= GPS_NOISE_METERS)
-        ?.meters;
-  if (matched === undefined) {
-    const joinCandidates = findMatches(line, fix, fromMeters, Infinity)
-      .slice(0, MAX_JOIN_CANDIDATES)
-      .map(({ meters }) => {
-        const earlier = previous.joinCandidates.find(
-          (candidate) => Math.abs(meters - candidate.meters) <= 2 * movedMeters + GPS_NOISE_METERS,
-        );
-        return { meters, startMeters: Math.min(meters, earlier?.startMeters ?? meters) };
-      });
-    const sinceMs = last?.atMs ?? scheduledDepartureMs ?? recordedAtMs;
-    const reachable =
-      previous.meters + 500 + Math.max(0, recordedAtMs - sinceMs) * MAX_AVERAGE_METERS_PER_MS;
-    const farMeters = !last && scheduledDepartureMs !== null ? Infinity : 1500;
-    matched = joinCandidates.find(
-      ({ startMeters, meters }) =>
-        meters - startMeters >= (startMeters <= reachable ? 200 : farMeters),
-    )?.meters;
-    if (matched === undefined)
-      return { ...previous, lastFix: fix, isOffRoute: true, joinCandidates };
-  }
-  const meters = Math.max(matched, previous.confirmedMeters);
-  const confirmedMeters = Math.max(Math.min(previous.meters, meters), isSparse ? meters - 100 : 0);
-  const endMeters = getLengthMeters(line) - ARRIVAL_METERS;
-  const trail = previous.trail.filter(({ atMs }) => atMs >= recordedAtMs - TRAIL_MS);
-  if (trail.length > 1 && trail.at(-1)!.atMs - trail.at(-2)!.atMs < TRAIL_INTERVAL_MS) trail.pop();
-  return {
+  const matches = last
+    ? findOnwardMatches(line, previous, last, fix)
+    : findFirstStopMatches(line, fix);
+  const maxMeters = (last?.meters ?? 0) + getReachMeters(previous.lastFix, fix);
+  const match = matches.find(({ isOnRoute, meters }) => isOnRoute && meters <= maxMeters);
+  if (match) return moveAlongLine(line, previous, fix, match);
+
+  const offRoute: VanProgress = {
+    ...previous,
     lastFix: fix,
-    meters,
-    confirmedMeters,
-    isOffRoute: false,
-    departedStopCount: line.stopMeters.filter(
-      (stopMeters) => confirmedMeters >= Math.min(stopMeters + DEPARTURE_METERS, endMeters),
-    ).length,
-    stopArrivalsMs: line.stopMeters.map((stopMeters, index) => {
-      const arrivalMeters = stopMeters - ARRIVAL_METERS;
-      if (meters < arrivalMeters) return null;
-      if (!last) return meters < stopMeters + DEPARTURE_METERS ? recordedAtMs : null;
-      if (last.meters >= arrivalMeters) return previous.stopArrivalsMs[index] ?? null;
-      const fraction = getFraction(last.meters, meters, arrivalMeters);
-      return Math.round(interpolate(last.atMs, recordedAtMs, fraction));
+    meters: Math.max(matches[0]?.meters ?? 0, previous.confirmedMeters),
+    isOffRoute: true,
+    joinCandidates: updateJoinCandidates(line, previous.joinCandidates, {
+      point: fix,
+      movedMeters: getDistanceMeters(previous.lastFix, fix),
+      fromMeters: previous.confirmedMeters,
     }),
-    trail: [...trail, { atMs: recordedAtMs, meters }],
-    joinCandidates: [],
   };
+  const join = findJoin(offRoute, scheduledDepartureMs);
+  if (!join) return offRoute;
+  const confirmedMeters = join.meters - NOISE_SPREAD_METERS;
+  return moveAlongLine(line, previous, fix, { meters: join.meters, confirmedMeters });
 }
