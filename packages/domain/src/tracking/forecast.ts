@@ -39,9 +39,11 @@ const OTHER_DAY_TYPE_WEIGHT = 0.2;
 const HALF_WEIGHT_MINUTES = 60;
 const HALF_WEIGHT_RUN_COUNT = 10;
 
-/** Values are clipped to this distance from their median, so that one breakdown teaches little. */
-const MAX_SECTION_DEVIATION_SECONDS = 120;
-const MAX_ARRIVAL_DEVIATION_SECONDS = 600;
+/** Values are clipped to this distance from their median, which limits a breakdown's effect. */
+const MAX_DEVIATION_SECONDS = 300;
+
+/** More than half, because a predicted wait that does not happen makes riders miss the van. */
+const MIN_WAIT_SHARE = 2 / 3;
 
 const MINUTES_PER_DAY = 24 * 60;
 
@@ -63,7 +65,6 @@ function blendWithTimetable(
   timetabled: number,
   values: (number | null)[],
   weights: number[],
-  maxDeviation: number,
 ): number {
   const sorted = [timetabled, ...values.filter((value) => value !== null)].sort(
     (first, second) => first - second,
@@ -73,7 +74,8 @@ function blendWithTimetable(
   let totalWeight = TIMETABLE_WEIGHT;
   for (const [index, value] of values.entries()) {
     if (value === null) continue;
-    total += clamp(value, median - maxDeviation, median + maxDeviation) * weights[index]!;
+    const clipped = clamp(value, median - MAX_DEVIATION_SECONDS, median + MAX_DEVIATION_SECONDS);
+    total += clipped * weights[index]!;
     totalWeight += weights[index]!;
   }
   return total / totalWeight;
@@ -92,10 +94,9 @@ function findWaitingStops(line: RouteLine, runs: RunSummary[]): boolean[] {
   const routeShare = getWaitShare(routeWaits, 1);
   return line.stopMeters.map((_, index) => {
     const stopWaits = runs.map((run) => run.waitSeconds[index] ?? null);
-    return index === 0 || getWaitShare(stopWaits, routeShare) > WAIT_SHARE;
+    return index === 0 || getWaitShare(stopWaits, routeShare) >= MIN_WAIT_SHARE;
   });
 }
-const WAIT_SHARE = 0.5;
 
 /** Condenses `history` once per run, so that no work per fix depends on it. */
 export function buildForecast(input: ForecastInput): Forecast {
@@ -121,7 +122,7 @@ export function buildForecast(input: ForecastInput): Forecast {
       const waitSeconds = isWaitingStop[stopIndex] ? (run.waitSeconds[stopIndex] ?? 0) : 0;
       return seconds === null ? null : Math.max(0, seconds - waitSeconds);
     });
-    return blendWithTimetable(end! - start!, values, weights, MAX_SECTION_DEVIATION_SECONDS);
+    return blendWithTimetable(end! - start!, values, weights);
   }
 
   function toEpochMs(seconds: number): number | null {
@@ -135,7 +136,7 @@ export function buildForecast(input: ForecastInput): Forecast {
   });
   const stops = offsetsSeconds.map((timetabled, index) => {
     const arrivals = runs.map((run) => run.arrivalSeconds[index] ?? null);
-    const usual = blendWithTimetable(timetabled, arrivals, weights, MAX_ARRIVAL_DEVIATION_SECONDS);
+    const usual = blendWithTimetable(timetabled, arrivals, weights);
     return {
       travelSeconds: boundarySeconds[stopSectionIndexes[index]!]!,
       usualArrivalMs: toEpochMs(usual),

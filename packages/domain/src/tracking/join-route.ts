@@ -1,6 +1,6 @@
-import type { LatLng } from '../geo';
+import { getDistanceMeters, type LatLng } from '../geo';
 import { findMatches, GPS_NOISE_METERS } from './match-line';
-import type { RouteLine } from './route-line';
+import { getPointAtMeters, type RouteLine } from './route-line';
 import type { TrailPoint } from './trail';
 
 /** A part of the line that an off-route van has followed from `startMeters` to `meters`. */
@@ -55,5 +55,16 @@ export function findExpectedJoin(candidates: JoinCandidate[], origin: TrailPoint
 export function findUnexpectedJoin(candidates: JoinCandidate[]) {
   return candidates.find(
     ({ startMeters, meters }) => meters - startMeters >= UNEXPECTED_JOIN_METERS,
+  );
+}
+
+/** On a loop or a return leg, a late van may be following the line only to reach the first stop. */
+export function mayBeApproachingFirstStop(line: RouteLine, candidate: JoinCandidate): boolean {
+  const { startMeters, meters } = candidate;
+  const getGapMeters = (lineMeters: number) =>
+    getDistanceMeters(getPointAtMeters(line, 0), getPointAtMeters(line, lineMeters));
+  return (
+    meters - startMeters < UNEXPECTED_JOIN_METERS &&
+    getGapMeters(meters) < getGapMeters(startMeters)
   );
 }

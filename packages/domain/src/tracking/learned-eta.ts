@@ -13,14 +13,12 @@ const MAX_RECOVERY_SHARE = 0.5;
 const MAX_RECOVERABLE_SECONDS = 900;
 
 /**
- * An early van is missed while a late one is only waited for, so the estimates by which riders
- * leave home are shortened by up to `MARGIN_SECONDS`.
+ * An early van is missed while a late one is only waited for, so estimates under 15 minutes,
+ * by which riders leave home, are shortened by up to `MARGIN_SECONDS`.
  */
 const MARGIN_SECONDS = 20;
-const MARGIN_START = 120;
-const MARGIN_END = 1200;
 const MARGIN_CURVE = {
-  etaSeconds: [0, MARGIN_START, 600, MARGIN_END],
+  etaSeconds: [0, 180, 600, 900],
   marginSeconds: [0, MARGIN_SECONDS, MARGIN_SECONDS, 0],
 };
 

@@ -137,11 +137,14 @@ function moveAlongLine(
   };
 }
 
-function findJoin(progress: VanProgress, scheduledDepartureMs: number | null) {
+function findJoin(line: RouteLine, progress: VanProgress, scheduledDepartureMs: number | null) {
   const { joinCandidates, departedStopCount, trail } = progress;
   const atMs = progress.lastFix.recordedAtMs;
   if (departedStopCount === 0 && scheduledDepartureMs !== null) {
-    return findExpectedJoin(joinCandidates, { atMs: scheduledDepartureMs, meters: 0 }, atMs);
+    const outbound = joinCandidates.filter(
+      (candidate) => !mayBeApproachingFirstStop(line, candidate),
+    );
+    return findExpectedJoin(outbound, { atMs: scheduledDepartureMs, meters: 0 }, atMs);
   }
   const origin = trail.at(-1) ?? { atMs, meters: 0 };
   return findExpectedJoin(joinCandidates, origin, atMs) ?? findUnexpectedJoin(joinCandidates);
@@ -182,7 +185,7 @@ export function advanceProgress(
       fromMeters: previous.confirmedMeters,
     }),
   };
-  const join = findJoin(offRoute, scheduledDepartureMs);
+  const join = findJoin(line, offRoute, scheduledDepartureMs);
   if (!join) return offRoute;
   const confirmedMeters = join.meters - NOISE_SPREAD_METERS;
   return moveAlongLine(line, previous, fix, { meters: join.meters, confirmedMeters });
