@@ -3,6 +3,7 @@ import {
   findExpectedJoin,
   findUnexpectedJoin,
   isPlausibleProgress,
+  mayBeApproachingFirstStop,
   updateJoinCandidates,
   type JoinCandidate,
 } from './join-route';
