@@ -3,6 +3,9 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{packages,apps/server,dev,bench,scripts}/**/*.test.ts'],
+    globalSetup: ['dev/testing/create-template-database.ts'],
+    // Each worker holds about ten of PostgreSQL's default 100 connections.
+    maxWorkers: 3,
     setupFiles: ['dev/testing/configure-fast-check.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,

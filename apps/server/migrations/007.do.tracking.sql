@@ -6,6 +6,7 @@ create table vehicle_position (
   recorded_at timestamptz not null,
   primary key (run_id, recorded_at)
 );
+create index on vehicle_position using brin (recorded_at);
 comment on table vehicle_position is 'A GPS fix from a driver''s phone. Deleted after 30 days.';
 comment on column vehicle_position.run_id is 'The run.';
 comment on column vehicle_position.lat is 'Latitude in degrees.';
@@ -17,6 +18,7 @@ create table run_tracking (
   run_id uuid primary key references run,
   plan jsonb not null,
   version int not null default 0,
+  clock_offset_ms bigint not null default 0,
   progress jsonb,
   position jsonb,
   eta_seconds jsonb not null default '{}',
@@ -29,6 +31,7 @@ comment on table run_tracking is 'Where a run''s van is. Deleted with its positi
 comment on column run_tracking.run_id is 'The run.';
 comment on column run_tracking.plan is 'The stops, shape and forecast at the first fix. Never changes.';
 comment on column run_tracking.version is 'Increases with each upload, to detect concurrent ones.';
+comment on column run_tracking.clock_offset_ms is 'Server time minus the time on the driver''s phone.';
 comment on column run_tracking.progress is 'State of the module that follows the van along its route.';
 comment on column run_tracking.position is 'The newest position, as sent to riders.';
 comment on column run_tracking.eta_seconds is 'Seconds from the newest fix to each booked stop, by stop id. Null once departed.';

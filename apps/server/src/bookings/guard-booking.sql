@@ -82,6 +82,7 @@ declare
       then '{scheduled,in_progress,finished,cancelled}'
     when old.status not in ('confirmed', 'boarded', 'no_show') then null
     when new.status = 'cancelled' then '{scheduled,in_progress,cancelled}'
+    when old.status = 'confirmed' and new.status = 'no_show' then '{in_progress,finished}'
     when new.status in ('confirmed', 'boarded', 'no_show') then '{in_progress}'
     when old.status = 'boarded' and new.status = 'completed' then '{finished}'
   end;

@@ -28,11 +28,10 @@ select
   run.vehicle_plate,
   run.status as run_status,
   booking.is_not_coming,
-  case
-    when booking.status = 'cancelled' then booking.pickup_at > get_current_time()
-    else booking.status in ('requested', 'confirmed', 'boarded')
-      and booking.pickup_at > get_current_time() - interval '48 hours'
-  end as is_upcoming,
+  booking.pickup_at > get_current_time() - interval '48 hours' and (
+    booking.status in ('requested', 'confirmed', 'boarded')
+    or (booking.status = 'cancelled' and booking.pickup_at > get_current_time())
+  ) as is_upcoming,
   -- A cancelled booking that another one replaced stays out of the rider's lists.
   booking.status = 'cancelled' and (
     booking.cancel_reason = 'moved'

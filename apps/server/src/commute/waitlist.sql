@@ -1,18 +1,3 @@
--- The distance and rate that price a journey today. The server does the price arithmetic.
-create view app.fare_basis as
-select
-  pickup.id as pickup_stop_id,
-  dropoff.id as dropoff_stop_id,
-  route.id as route_id,
-  pickup.km_from_start as pickup_km,
-  dropoff.km_from_start as dropoff_km,
-  dropoff.km_from_start - pickup.km_from_start as km,
-  route.rate_cents_per_km,
-  route.active and app.is_valid_stop_pair(pickup, dropoff) as is_bookable
-from stop pickup
-join stop dropoff on dropoff.route_id = pickup.route_id
-join route on route.id = pickup.route_id;
-
 -- A seat is given only while its rider could still cancel it for free.
 create function app.is_waitlist_open(entry waitlist_entry) returns boolean
 language sql stable
@@ -138,4 +123,22 @@ begin
     perform app.refuse('waitlist_closed', 'The waitlist for this van has closed.');
   end if;
   perform app.serve_waitlist(refused.run_id);
+end $$;
+
+create function app.follow_waitlist_prices(repriced_entry_ids uuid[]) returns void
+language plpgsql as $$
+begin
+  perform app.send_notice(rider_id, 'price_rise', 'Your waitlist place is paused',
+    format('The price for %s has gone up. Accept it, and you keep your place in the queue.',
+      app.format_dates(array_agg(run.date))),
+    '/trips')
+  from waitlist_entry
+  join run on run.id = waitlist_entry.run_id
+  where waitlist_entry.id = any (repriced_entry_ids)
+    and price_cents > accepted_price_cents
+    and app.is_waitlist_open(waitlist_entry)
+  group by rider_id;
+
+  perform app.serve_waitlist(run_id)
+  from (select distinct run_id from waitlist_entry where id = any (repriced_entry_ids) order by run_id) runs;
 end $$;

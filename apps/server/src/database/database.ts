@@ -1,7 +1,8 @@
 import pg from 'pg';
-import type { Sql } from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
+import { DatabaseUnavailableError, hasSqlState, isConnectionError } from './errors';
 
-export { default as sql } from 'sql-template-tag';
+export { sql };
 
 export type Queryable = {
   query: <Row = unknown>(statement: Sql) => Promise<Row[]>;
@@ -27,12 +28,12 @@ const MAX_DEADLOCK_RETRIES = 4;
 export const CONNECTION_TIMEOUT_MS = 10_000;
 
 const { builtins } = pg.types;
-const types = new pg.TypeOverrides();
-types.setTypeParser(builtins.DATE, String);
-types.setTypeParser(builtins.INT8, Number);
-types.setTypeParser(builtins.NUMERIC, Number);
+export const columnTypes = new pg.TypeOverrides();
+columnTypes.setTypeParser(builtins.DATE, String);
+columnTypes.setTypeParser(builtins.INT8, Number);
+columnTypes.setTypeParser(builtins.NUMERIC, Number);
 // Sessions use UTC, so an instant arrives as "2027-03-26 07:00:00+00".
-types.setTypeParser(
+columnTypes.setTypeParser(
   builtins.TIMESTAMPTZ,
   (text: string) => `${text.slice(0, 10)}T${text.slice(11, -3)}Z`,
 );
@@ -59,8 +60,12 @@ function createQueryable(query: Queryable['query']): Queryable {
 }
 
 async function execute<Row>(client: pg.ClientBase, { text, values }: Sql): Promise<Row[]> {
-  const result = await client.query({ name: getStatementName(text), text, values });
-  return result.rows as Row[];
+  try {
+    const result = await client.query({ name: getStatementName(text), text, values });
+    return result.rows as Row[];
+  } catch (error) {
+    throw isConnectionError(error) ? new DatabaseUnavailableError(error) : error;
+  }
 }
 
 /** A lost connection also rejects its pending query, which is where the error is handled. */
@@ -74,7 +79,7 @@ export function createDatabase({
   const pool = new pg.Pool({
     connectionString: url,
     max: poolSize,
-    types,
+    types: columnTypes,
     options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: 10 * 60_000,
@@ -83,31 +88,43 @@ export function createDatabase({
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
 
+  async function acquireClient(): Promise<pg.PoolClient> {
+    let client: pg.PoolClient | undefined;
+    try {
+      client = await pool.connect();
+      await prepareConnection?.(client);
+      return client;
+    } catch (error) {
+      client?.release(true);
+      throw new DatabaseUnavailableError(error);
+    }
+  }
+
   // Console edits lock bookings before runs, the reverse of the server's order.
   async function runWithClient<Result>(work: (client: pg.PoolClient) => Promise<Result>) {
     for (let retryCount = 0; ; retryCount++) {
-      const client = await pool.connect();
+      const client = await acquireClient();
       try {
-        await prepareConnection?.(client);
-        return await work(client);
-      } catch (error) {
-        const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED;
-        if (!isDeadlock || retryCount === MAX_DEADLOCK_RETRIES) throw error;
-      } finally {
+        const result = await work(client);
         client.release();
+        return result;
+      } catch (error) {
+        client.release(error instanceof DatabaseUnavailableError);
+        const canRetry = hasSqlState(error, DEADLOCK_DETECTED) && retryCount < MAX_DEADLOCK_RETRIES;
+        if (!canRetry) throw error;
       }
     }
   }
 
   function transaction<Result>(work: (transaction: Queryable) => Promise<Result>) {
     return runWithClient(async (client) => {
-      await client.query('begin');
+      await execute(client, sql`begin`);
       try {
         const result = await work(createQueryable((statement) => execute(client, statement)));
-        await client.query('commit');
+        await execute(client, sql`commit`);
         return result;
       } catch (error) {
-        await client.query('rollback').catch(ignoreConnectionError);
+        await execute(client, sql`rollback`);
         throw error;
       }
     });

@@ -8,6 +8,7 @@ export const ROUTINE_FILES = [
   'routes/protect-history.sql',
   'routes/commit-edit.sql',
   'routes/find-journeys.sql',
+  'routes/fare-basis.sql',
   'runs/generate-runs.sql',
   'runs/follow-timetable.sql',
   'runs/guard-run.sql',

@@ -25,3 +25,11 @@ end $$;
 create function app.get_trips_link(booking_ids uuid[]) returns text
 language sql immutable
 return case when cardinality(booking_ids) = 1 then '/ticket/' || booking_ids[1]::text else '/trips' end;
+
+create view app.inbox as
+select
+  notice.id, user_id, sequence_number, kind, title, body, link, is_trip_change,
+  (created_at at time zone time_zone)::date as date,
+  app.format_time(created_at, time_zone) as time,
+  read_at is not null as is_read
+from notice, setting;

@@ -66,7 +66,7 @@ create trigger announce_refusal after update on charge
 create view app.receipt as
 select
   charge.id,
-  booking.rider_id,
+  charge.rider_id,
   booking.id as booking_id,
   booking.pickup_at,
   charge.billed_on as date,

@@ -5,6 +5,7 @@ language plpgsql stable as $$
 declare
   -- pg_timezone_names reads every zone file, so names already in use are tried first.
   canonical_name text := coalesce(
+    (select setting.time_zone from setting where setting.time_zone = require_time_zone.time_zone),
     (select route.time_zone from route where route.time_zone = require_time_zone.time_zone limit 1),
     (select name from pg_timezone_names
      where lower(name) = lower(btrim(time_zone)) and (name ~ '^[A-Z].*/' or name = 'UTC'))

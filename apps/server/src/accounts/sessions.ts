@@ -1,0 +1,28 @@
+import type { Role } from '@shuttle/domain/contract/accounts';
+import { sql, type Queryable } from '../database/database';
+import { createUnauthenticatedError, type Claims } from './tokens';
+
+export type User = { id: string; role: Role; sessionId: string };
+
+const NEW_EXPIRY = sql`get_current_time() + interval '90 days'`;
+
+export function createSession(db: Queryable, userId: string): Promise<Claims> {
+  return db.queryOne<Claims>(sql`
+    insert into session (user_id, expires_at) values (${userId}, ${NEW_EXPIRY})
+    returning id as sid, user_id as sub, (select role from profile where id = user_id)`);
+}
+
+/** The session row and the profile's current role decide; the token only identifies them. */
+export async function authenticate(db: Queryable, claims: Claims): Promise<User> {
+  const [session] = await db.query<{ role: Role; needs_extension: boolean }>(sql`
+    select role, expires_at < ${NEW_EXPIRY} - interval '7 days' as needs_extension
+    from session
+    join profile on profile.id = session.user_id
+    where session.id = ${claims.sid} and expires_at > get_current_time()`);
+  if (!session) throw createUnauthenticatedError();
+
+  if (session.needs_extension) {
+    await db.query(sql`update session set expires_at = ${NEW_EXPIRY} where id = ${claims.sid}`);
+  }
+  return { id: claims.sub, role: session.role, sessionId: claims.sid };
+}

@@ -1,0 +1,54 @@
+import type { Trip } from '@shuttle/domain/contract/bookings';
+import type * as contract from '@shuttle/domain/contract/commute';
+import { limitUserAction } from '../accounts/rate-limits';
+import { sql, type Queryable } from '../database/database';
+import type { RequestContext } from '../http/route';
+
+const MAX_AWAY_PERIODS_PER_HOUR = 30;
+
+export async function previewAway(
+  db: Queryable,
+  riderId: string,
+  range: contract.DateRange,
+): Promise<contract.AwayOutcome> {
+  const trips = await db.query<Trip & { is_cancellable: boolean }>(sql`
+    select *, app.can_cancel_free(pickup_at) as is_cancellable
+    from app.trip
+    where rider_id = ${riderId}
+      and is_upcoming
+      and status in ('requested', 'confirmed')
+      and date between ${range.start_date} and ${range.end_date}
+    order by pickup_at`);
+  return {
+    cancelled: trips.filter((trip) => trip.is_cancellable),
+    past_cutoff: trips.filter((trip) => !trip.is_cancellable),
+  };
+}
+
+export async function addAwayPeriod(context: RequestContext<typeof contract.addAwayPeriod>) {
+  const { db, user, body } = context;
+  await limitUserAction(context, 'away', MAX_AWAY_PERIODS_PER_HOUR);
+
+  return db.transaction(async (transaction): Promise<contract.AwayOutcome> => {
+    // Renewals and waitlist offers in flight finish first, so that their bookings are cancelled too.
+    await transaction.query(
+      sql`select from standing_reservation where rider_id = ${user.id} for update`,
+    );
+    await transaction.query(sql`
+      delete from waitlist_entry using run
+      where run.id = run_id and rider_id = ${user.id} and date between ${body.start_date} and ${body.end_date}`);
+    await transaction.query(sql`
+      insert into away_period (rider_id, start_date, end_date)
+      values (${user.id}, ${body.start_date}, ${body.end_date})
+      on conflict do nothing`);
+
+    const bookingIds = (await previewAway(transaction, user.id, body)).cancelled.map(
+      ({ id }) => id,
+    );
+    await transaction.query(sql`select app.cancel_bookings(${bookingIds}, 'rider')`);
+    const cancelled = await transaction.query<Trip>(sql`
+      select * from app.trip where id = any (${bookingIds}) and status = 'cancelled' order by pickup_at`);
+    const { past_cutoff } = await previewAway(transaction, user.id, body);
+    return { cancelled, past_cutoff };
+  });
+}

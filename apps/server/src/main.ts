@@ -1,0 +1,20 @@
+import closeWithGrace from 'close-with-grace';
+import { runEntryPoint } from './cli/run-entry-point';
+import { loadPaymentProvider } from './payments/load-provider';
+import { startServer } from './server';
+import { readSettings } from './settings';
+
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+await runEntryPoint(async () => {
+  const settings = readSettings(process.env);
+  const payments = await loadPaymentProvider(settings.PAYMENT_PROVIDER_MODULE);
+  const { jobs, logger, stop } = await startServer({ settings, payments });
+  jobs.startSweeps();
+
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err, signal }) => {
+    if (err) logger.error({ err }, 'stopping after an uncaught error');
+    else logger.info({ signal }, 'stopping');
+    await stop();
+  });
+});
