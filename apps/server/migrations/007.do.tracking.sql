@@ -35,7 +35,7 @@ comment on column run_tracking.clock_offset_ms is 'Server time minus the time on
 comment on column run_tracking.progress is 'State of the module that follows the van along its route.';
 comment on column run_tracking.position is 'The newest position, as sent to riders.';
 comment on column run_tracking.eta_seconds is 'Seconds from the newest fix to each booked stop, by stop id. Null once departed.';
-comment on column run_tracking.delay_seconds is 'Expected lateness at the next stop.';
+comment on column run_tracking.delay_seconds is 'How far the van was behind the timetable at its newest fix.';
 comment on column run_tracking.last_fix_at is 'When the newest fix was recorded.';
 comment on column run_tracking.is_summarized is 'True once the ended run has been learned from.';
 

@@ -7,7 +7,7 @@ import { advanceProgress, type Fix, type VanProgress } from '@shuttle/domain/tra
 import { sql } from '../database/database';
 import { requireFound } from '../http/errors';
 import type { RequestContext } from '../http/route';
-import { getDelaySeconds, getRunPlan, type RunPlan } from './run-plan';
+import { getCurrentDelaySeconds, getRunPlan, type RunPlan } from './run-plan';
 
 type Context = RequestContext<typeof sendPositions>;
 type HeadedFix = Fix & { heading: number | null };
@@ -20,6 +20,7 @@ type TrackedRun = {
   version: number;
   clock_offset_ms: number;
   progress: VanProgress | null;
+  heading: number | null;
 };
 
 /** A phone's first report is often a cached fix from wherever it was before the run. */
@@ -29,6 +30,7 @@ async function loadTrackedRun({ db, user, params }: Context): Promise<TrackedRun
   const runs = await db.query<TrackedRun>(sql`
     select
       run.status, run.started_at, run.time_zone, route.eta_estimator, progress,
+      position -> 'heading' as heading,
       coalesce(version, 0) as version,
       coalesce(clock_offset_ms, 0) as clock_offset_ms
     from run
@@ -67,12 +69,6 @@ function describeProgress(plan: RunPlan, progress: VanProgress, estimator: EtaEs
     progress,
     estimator === 'learned' ? plan.forecast : null,
   );
-  const nextStopIndex = Math.min(progress.departedStopCount, plan.stopIds.length - 1);
-  const nextEta = etas[nextStopIndex] ?? null;
-  const nextArrivalMs =
-    nextEta === null
-      ? (progress.stopArrivalsMs[nextStopIndex] ?? recordedAtMs)
-      : recordedAtMs + nextEta * 1000;
   return {
     position: {
       lat,
@@ -84,7 +80,7 @@ function describeProgress(plan: RunPlan, progress: VanProgress, estimator: EtaEs
     etaByStopId: Object.fromEntries(
       plan.bookedStopIds.map((stopId) => [stopId, etas[plan.stopIds.indexOf(stopId)] ?? null]),
     ),
-    delaySeconds: getDelaySeconds(plan, nextStopIndex, nextArrivalMs),
+    delaySeconds: getCurrentDelaySeconds(plan, progress),
   };
 }
 
@@ -93,6 +89,7 @@ async function tryRecordPositions(context: Context): Promise<boolean> {
   const { db, params } = context;
   const run = await loadTrackedRun(context);
   const { fixes, clockOffsetMs } = readFixes(context, run);
+  if (fixes.length === 0) return true;
   const plan = await getRunPlan(db, params.id);
   if (plan.stopIds.length < 2) return true;
 
@@ -107,7 +104,7 @@ async function tryRecordPositions(context: Context): Promise<boolean> {
     run.eta_estimator,
   );
   const newestFixMs = progress.lastFix.recordedAtMs;
-  const heading = fixes.find((fix) => fix.recordedAtMs === newestFixMs)?.heading ?? null;
+  const { heading } = fixes.find((fix) => fix.recordedAtMs === newestFixMs) ?? run;
   const updated = await db.query(sql`
     with inserted as (
       insert into vehicle_position (run_id, lat, lng, heading, recorded_at)

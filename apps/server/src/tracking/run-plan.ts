@@ -1,7 +1,9 @@
 import type { LatLng } from '@shuttle/domain/geo';
 import { buildForecast, HISTORY_RUN_COUNT, type Forecast } from '@shuttle/domain/tracking/forecast';
+import { interpolateSeries } from '@shuttle/domain/tracking/interpolate';
 import { buildRouteLine, type RouteLine } from '@shuttle/domain/tracking/route-line';
 import type { LocalDeparture, RunSummary } from '@shuttle/domain/tracking/run-summary';
+import type { VanProgress } from '@shuttle/domain/tracking/van-progress';
 import { LRUCache } from 'lru-cache';
 import { sql, type Queryable } from '../database/database';
 
@@ -92,8 +94,14 @@ export function getRunPlan(db: Queryable, runId: string): Promise<RunPlan> {
   return plansByRunId.forceFetch(runId, { context: db });
 }
 
-/** Seconds by which an arrival at the stop with this index is behind the timetable. */
-export function getDelaySeconds(plan: RunPlan, stopIndex: number, arrivalMs: number): number {
-  const scheduledMs = plan.scheduledDepartureMs + (plan.offsetsMin[stopIndex] ?? 0) * 60_000;
-  return Math.round((arrivalMs - scheduledMs) / 1000);
+/** Seconds by which a van is late if it is at timetabled minute `offsetMin` at time `atMs`. */
+export function getDelaySeconds(plan: RunPlan, offsetMin: number, atMs: number): number {
+  return Math.round((atMs - plan.scheduledDepartureMs) / 1000 - offsetMin * 60);
+}
+
+/** Uses no estimator, because the formula's ETA swings widely after each standstill. */
+export function getCurrentDelaySeconds(plan: RunPlan, progress: VanProgress): number {
+  const offsetMin = interpolateSeries(plan.line.stopMeters, plan.offsetsMin, progress.meters);
+  const lastStopArrivalMs = progress.stopArrivalsMs.at(-1);
+  return getDelaySeconds(plan, offsetMin, lastStopArrivalMs ?? progress.lastFix.recordedAtMs);
 }

@@ -14,9 +14,10 @@ async function saveSummary(transaction: Queryable, runId: string, plan: RunPlan)
   const run = { ...plan, fixes };
 
   const arrivalsMs = replayRun(run).at(-1)?.progress.stopArrivalsMs ?? [];
-  const delays = arrivalsMs.map(
-    (arrivalMs, index) => arrivalMs && getDelaySeconds(plan, index, arrivalMs),
-  );
+  const delays = plan.offsetsMin.map((offsetMin, index) => {
+    const arrivalMs = arrivalsMs[index] ?? null;
+    return arrivalMs === null ? null : getDelaySeconds(plan, offsetMin, arrivalMs);
+  });
   await transaction.query(sql`
     insert into stop_arrival (run_id, stop_id, delay_seconds)
     select ${runId}, * from unnest(${plan.stopIds}::uuid[], ${delays}::int[]) as arrival (stop_id, delay_seconds)
