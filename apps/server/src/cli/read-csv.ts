@@ -39,6 +39,12 @@ function findHeader(text: string, { fileName, requiredColumns }: CsvSource) {
   throw new InputError(`${fileName}: the header has no column named ${fewestMissing.join(', ')}.`);
 }
 
+/** Hides title lines, whose quotes may be unbalanced, from the parser and keeps line numbers. */
+function clearLeadingLines(text: string, lineCount: number): string {
+  const leadingText = text.split('\n', lineCount).join('\n');
+  return '\n'.repeat(lineCount - 1) + text.slice(leadingText.length);
+}
+
 /** Calls `onRecord` for each non-empty data row of a CSV file, as any spreadsheet saves it. */
 export function readCsv(
   source: CsvSource,
@@ -67,9 +73,8 @@ export function readCsv(
   }
 
   try {
-    parse(text, {
+    parse(clearLeadingLines(text, headerLineNumber), {
       delimiter,
-      from_line: headerLineNumber + 1,
       trim: true,
       relax_column_count: true,
       relax_quotes: true,

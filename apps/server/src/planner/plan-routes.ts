@@ -1,13 +1,13 @@
 import { mergeRepeatedRequests, mergeWeekdays } from './merge-repeated-requests';
 import { getOffsetMinutes, getRoadKm, type PlanRules } from './plan-rules';
 import type { JourneyRequest, Proposal, ProposalRider, ProposalStop } from './plan-types';
-import { scoreRoute } from './search/anneal-route';
 import { getPickupWalkMeters } from './search/build-route';
 import { createJourneys } from './search/create-journeys';
 import { getArcMeters, toLatLng } from './search/point';
 import { createRandom } from './search/random';
 import { searchRoutes } from './search/search-routes';
 import type { Ride, Route } from './search/search-types';
+import { shortenWalks } from './search/shorten-walks';
 
 export type Plan = {
   /** Ranked by rider count, then by shortest length. */
@@ -58,12 +58,20 @@ function toProposal(route: Route, rules: PlanRules): Proposal {
   };
 }
 
+function compareProposals(first: Proposal, second: Proposal): number {
+  return (
+    second.riders.length - first.riders.length ||
+    first.stops.at(-1)!.kmFromStart - second.stops.at(-1)!.kmFromStart
+  );
+}
+
 /** Proposes up to `vanCount` routes. The same requests, in any order, give the same plan. */
 export function planRoutes(requests: JourneyRequest[], vanCount: number, rules: PlanRules): Plan {
   const context = { rules, random: createRandom(RANDOM_SEED) };
-  const journeys = createJourneys(mergeRepeatedRequests(requests), context);
+  const mergedRequests = mergeRepeatedRequests(requests);
+  const journeys = createJourneys(mergedRequests, context);
   const proposals = searchRoutes(journeys, vanCount, context)
-    .sort((a, b) => b.rides.length - a.rides.length || scoreRoute(b) - scoreRoute(a))
-    .map((route) => toProposal(route, rules));
-  return { proposals, journeyCount: journeys.length };
+    .map((route) => toProposal(shortenWalks(route, context), rules))
+    .sort(compareProposals);
+  return { proposals, journeyCount: mergedRequests.length };
 }

@@ -15,6 +15,9 @@ export const DEFAULT_RULES = {
 
 export type PlanRules = typeof DEFAULT_RULES;
 
+/** The search works right up to each limit; this keeps a plan valid under other rounding. */
+const TIME_MARGIN_MINUTES = 0.01;
+
 export function getRoadKm(straightMeters: number, rules: PlanRules): number {
   return (straightMeters * rules.roadFactor) / 1000;
 }
@@ -38,7 +41,8 @@ export function getEarliestDeparture(
   offsetMinutes: number,
   rules: PlanRules,
 ): number {
-  return Math.max(0, Math.ceil(arriveByMinutes - rules.arrivalWindowMinutes - offsetMinutes));
+  const earliestArrival = arriveByMinutes - rules.arrivalWindowMinutes + TIME_MARGIN_MINUTES;
+  return Math.max(0, Math.ceil(earliestArrival - offsetMinutes));
 }
 
 /** Last whole minute of departure at which the dwell at the drop-off ends by `arriveByMinutes`. */
@@ -47,5 +51,6 @@ export function getLatestDeparture(
   offsetMinutes: number,
   rules: PlanRules,
 ): number {
-  return Math.floor(arriveByMinutes - rules.dwellMinutes - offsetMinutes);
+  const latestArrival = arriveByMinutes - rules.dwellMinutes - TIME_MARGIN_MINUTES;
+  return Math.floor(latestArrival - offsetMinutes);
 }

@@ -4,7 +4,7 @@ import {
   getOffsetMinutes,
   type PlanRules,
 } from '../plan-rules';
-import { isPickupWalkAllowed } from './journey-pool';
+import { isPickupWalkAllowed, type JourneyPool } from './journey-pool';
 import { getArcMeters, getChordMeters } from './point';
 import type { Journey, Ride, Route, Stop } from './search-types';
 
@@ -108,4 +108,23 @@ export function buildRoute(stops: Stop[], rules: PlanRules): Route {
     route.rides.sort((a, b) => a.journey.density - b.journey.density).splice(rules.seats);
   }
   return route;
+}
+
+/** Removing a stop changes the schedule, which can unseat a rider and leave another stop unused. */
+export function removeUnusedStops(route: Route, rules: PlanRules): Route {
+  const usedStops = route.stops.filter((_, index) =>
+    route.rides.some((ride) => ride.pickupIndex === index || ride.dropoffIndex === index),
+  );
+  if (usedStops.length === route.stops.length) return route;
+  return removeUnusedStops(buildRoute(usedStops, rules), rules);
+}
+
+/** Seats journeys from `pool` at the locations of the stops of `route`. */
+export function rebuildRoute(route: Route, pool: JourneyPool, rules: PlanRules): Route {
+  const stops = route.stops.map((stop) => pool.createStop(stop.point));
+  return removeUnusedStops(buildRoute(stops, rules), rules);
+}
+
+export function getSeatedJourneys(route: Route): Journey[] {
+  return route.rides.map((ride) => ride.journey);
 }

@@ -8,16 +8,14 @@ import {
 import { MIN_LEG_METERS } from './build-route';
 import { findGaps, findTargets, type Gap, type Target } from './insertion-targets';
 import { getChordMeters, interpolatePoint, jitterPoint, type Point } from './point';
-import { pickItem } from './random';
+import { pickIndex, pickItem } from './random';
+import { LENGTH_PENALTY_PER_METER } from './score-route';
 import type { Route, SearchContext } from './search-types';
 
 type Insertion = { point: Point; index: number; gain: number };
 
-/** Breaks ties in favour of short routes: 100 km weigh as much as one rider. */
-export const RIDERS_PER_METER = 1e-5;
-
-const GLOBAL_SAMPLE_COUNT = 24;
-const LOCAL_SAMPLE_COUNT = 16;
+const MAX_GLOBAL_SAMPLE_COUNT = 40;
+const LOCAL_SAMPLE_COUNT = 20;
 
 /** Estimates how many `targets` a stop at `point` in `gap` seats; 0 if it would unseat a rider. */
 function estimateGain(route: Route, gap: Gap, point: Point, targets: Target[], rules: PlanRules) {
@@ -36,7 +34,8 @@ function estimateGain(route: Route, gap: Gap, point: Point, targets: Target[], r
   const newStopMeters = gap.startMeters + inboundMeters;
   let riderCount = 0;
   for (const { journey, stopIndex, needsPickup } of targets) {
-    if (needsPickup !== gap.index <= stopIndex) continue;
+    const precedesStop = gap.index <= stopIndex;
+    if (needsPickup !== precedesStop) continue;
     const stopMeters = route.metersFromStart[stopIndex]!;
     const pickupMeters = needsPickup ? newStopMeters : stopMeters;
     const dropoffMeters = needsPickup ? stopMeters + addedMeters : newStopMeters;
@@ -51,7 +50,7 @@ function estimateGain(route: Route, gap: Gap, point: Point, targets: Target[], r
     latest = Math.min(latest, riderLatest);
     riderCount++;
   }
-  return riderCount - addedMeters * RIDERS_PER_METER;
+  return riderCount - addedMeters * LENGTH_PENALTY_PER_METER;
 }
 
 function filterTargetsNear(targets: Target[], point: Point, marginMeters: number): Target[] {
@@ -77,7 +76,10 @@ export function findInsertion(route: Route, context: SearchContext): Insertion |
     }
   }
 
-  for (let sample = 0; sample < GLOBAL_SAMPLE_COUNT; sample++) {
+  // A varying sample count keeps the search from always restoring the stop that it just removed.
+  const globalSampleCount =
+    1 + pickIndex(Math.min(targets.length, MAX_GLOBAL_SAMPLE_COUNT), random);
+  for (let sample = 0; sample < globalSampleCount; sample++) {
     const { center, radiusMeters } = pickItem(targets, random);
     evaluatePoint(jitterPoint(center, radiusMeters * 0.8, random), targets);
   }

@@ -4,12 +4,12 @@ import { getChordMeters, toLatLng, toPoint, type Point } from './point';
 import type { Journey, Stop } from './search-types';
 
 /** The journeys that one route may seat, indexed by both ends. */
-export type JourneyPool = { journeys: Journey[]; createStop(point: Point): Stop };
+export type JourneyPool = { createStop(point: Point): Stop };
 
 /** A pickup closer than this to its rider's origin would disclose the address. */
 const MIN_PICKUP_WALK_METERS = 20;
-/** Covers the difference between chord and arc over the longest walk that the options allow. */
-const WALK_MARGIN_METERS = 0.01;
+/** Covers the difference between chord and arc, and other roundings of the Earth's radius. */
+const WALK_MARGIN_METERS = 0.1;
 const INDEX_NODE_SIZE = 16;
 
 export function isPickupWalkAllowed(walkMeters: number, rules: PlanRules): boolean {
@@ -56,5 +56,5 @@ export function createJourneyPool(journeys: Journey[], rules: PlanRules): Journe
     return stop;
   }
 
-  return { journeys, createStop };
+  return { createStop };
 }

@@ -1,60 +1,99 @@
-import { annealRoute, scoreRoute } from './anneal-route';
-import { buildRoute } from './build-route';
+import { annealRoute } from './anneal-route';
+import { buildRoute, getSeatedJourneys, rebuildRoute } from './build-route';
 import { createJourneyPool } from './journey-pool';
-import { getChordMeters, jitterPoint } from './point';
-import { pickItem } from './random';
+import { jitterPoint } from './point';
+import { scoreRoute } from './score-route';
 import type { Journey, Route, SearchContext } from './search-types';
+import { selectCandidates } from './select-candidates';
+import { transferRiders } from './transfer-riders';
 
-const MAX_POOL_SIZE = 2000;
-const ROUND_COUNT = 10;
-const ITERATION_COUNT = 150;
+// The budget is a count, never a duration, so the plan does not depend on the machine's speed.
+const ATTEMPTS_PER_VAN = 16;
+const MIN_ATTEMPT_COUNT = 100;
+const MAX_ATTEMPT_COUNT = 2000;
+const MAX_ATTEMPTS_PER_JOURNEY = 2;
 
-function selectSimilar(journeys: Journey[], seed: Journey): Journey[] {
-  if (journeys.length <= MAX_POOL_SIZE) return journeys;
-  return journeys
-    .map((journey) => ({
-      journey,
-      meters:
-        getChordMeters(journey.origin, seed.origin) +
-        getChordMeters(journey.destination, seed.destination),
-    }))
-    .sort((a, b) => a.meters - b.meters)
-    .slice(0, MAX_POOL_SIZE)
-    .map(({ journey }) => journey);
+const RESTART_PROBABILITY = 0.5;
+/** Loss of score that is accepted when a route is replaced. It decays to 0 over the search. */
+const INITIAL_TOLERANCE = 0.6;
+
+function createRoute(available: Journey[], context: SearchContext): Route {
+  const { rules, random } = context;
+  // Squaring favours the start of `available`, where the density is highest.
+  const seed = available[Math.floor(random() ** 2 * available.length)]!;
+  const pool = createJourneyPool(selectCandidates(available, [seed], context), rules);
+  const pickup = pool.createStop(jitterPoint(seed.origin, rules.maxPickupWalkMeters / 2, random));
+  const dropoff = pool.createStop(seed.destination);
+  return annealRoute(buildRoute([pickup, dropoff], rules), pool, context);
 }
 
+function improveRoute(route: Route, available: Journey[], context: SearchContext): Route {
+  const candidates = selectCandidates(available, getSeatedJourneys(route), context);
+  const pool = createJourneyPool(candidates, context.rules);
+  return annealRoute(rebuildRoute(route, pool, context.rules), pool, context);
+}
+
+function findUnseated(journeys: Journey[], routes: Route[]): Journey[] {
+  const seated = new Set(routes.flatMap(getSeatedJourneys));
+  return journeys.filter((journey) => !seated.has(journey));
+}
+
+function countSeated(routes: Route[]): number {
+  return routes.reduce((count, route) => count + route.rides.length, 0);
+}
+
+function tryAddRoute(routes: Route[], journeys: Journey[], context: SearchContext): Route[] {
+  const route = createRoute(findUnseated(journeys, routes), context);
+  if (route.rides.length === 0) return routes;
+  if (route.rides.length >= context.rules.minRiders) return [...routes, route];
+  return transferRiders(routes, route, context.rules) ?? routes;
+}
+
+function tryReplaceRoute(
+  routes: Route[],
+  index: number,
+  tolerance: number,
+  journeys: Journey[],
+  context: SearchContext,
+): Route[] {
+  const current = routes[index]!;
+  const available = findUnseated(journeys, routes.toSpliced(index, 1));
+  const candidate =
+    context.random() < RESTART_PROBABILITY
+      ? createRoute(available, context)
+      : improveRoute(current, available, context);
+  if (candidate.rides.length < context.rules.minRiders) return routes;
+  const isAccepted =
+    candidate.rides.length > current.rides.length ||
+    scoreRoute(candidate) > scoreRoute(current) - tolerance;
+  return isAccepted ? routes.with(index, candidate) : routes;
+}
+
+/** Visits the vans in turn, and plans each from the journeys that the others leave unseated. */
 export function searchRoutes(
   journeys: Journey[],
   vanCount: number,
   context: SearchContext,
 ): Route[] {
-  const { rules, random } = context;
-  const routes: Route[] = [];
-  const seated = new Set<Journey>();
-  for (let round = 0; round < ROUND_COUNT; round++) {
-    for (let van = 0; van < vanCount; van++) {
-      let best = routes[van] ?? buildRoute([], rules);
-      for (const ride of best.rides) seated.delete(ride.journey);
-      const unseated = journeys.filter((journey) => !seated.has(journey));
-      const seed = unseated[Math.floor(random() ** 3 * unseated.length)];
-      if (!seed) continue;
-      const weekday = pickItem(seed.request.weekdays, random);
-      const sameDay = unseated.filter((journey) => journey.request.weekdays.includes(weekday));
-      const pool = createJourneyPool(selectSimilar(sameDay, seed), rules);
-      const points = [
-        jitterPoint(seed.origin, rules.maxPickupWalkMeters / 2, random),
-        seed.destination,
-      ];
-      const initial = buildRoute(
-        points.map((point) => pool.createStop(point)),
-        rules,
-      );
-      const route = annealRoute(initial, pool, ITERATION_COUNT, context);
-      if (route.rides.length >= rules.minRiders && scoreRoute(route) > scoreRoute(best))
-        best = route;
-      for (const ride of best.rides) seated.add(ride.journey);
-      routes[van] = best;
-    }
+  const { seats, minRiders } = context.rules;
+  const maxRouteCount = Math.min(vanCount, Math.floor(journeys.length / minRiders));
+  const maxSeatedCount = Math.min(journeys.length, maxRouteCount * seats);
+  const attemptCount = Math.min(
+    Math.max(maxRouteCount * ATTEMPTS_PER_VAN, MIN_ATTEMPT_COUNT),
+    journeys.length * MAX_ATTEMPTS_PER_JOURNEY,
+    MAX_ATTEMPT_COUNT,
+  );
+
+  let routes: Route[] = [];
+  let best = routes;
+  for (let attempt = 0; attempt < attemptCount && countSeated(best) < maxSeatedCount; attempt++) {
+    const vanIndex = attempt % maxRouteCount;
+    const tolerance = INITIAL_TOLERANCE * (1 - attempt / attemptCount);
+    routes =
+      vanIndex < routes.length
+        ? tryReplaceRoute(routes, vanIndex, tolerance, journeys, context)
+        : tryAddRoute(routes, journeys, context);
+    if (countSeated(routes) >= countSeated(best)) best = routes;
   }
-  return routes.filter((route) => route.rides.length > 0);
+  return best;
 }

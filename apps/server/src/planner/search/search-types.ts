@@ -10,7 +10,7 @@ export type Journey = {
   origin: Point;
   destination: Point;
   arriveByMinutes: number;
-  /** Relative measure of how many similar journeys exist. */
+  /** Estimated number of similar journeys, including this one. */
   density: number;
 };
 
