@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { createDatabaseIfMissing } from '../database/connect';
 import { migrate } from '../database/migrate';
+import { createImportGtfsCommand } from '../gtfs/import-gtfs-command';
 import { createPlanRoutesCommand } from '../planner/plan-routes-command';
 import { loadOpenRequests, saveProposals } from '../requests/plan-store';
 import { readCliSettings, runWithDatabase } from './cli-database';
@@ -21,6 +22,8 @@ program
       `The database is up to date, with TIME_ZONE=${deployment.time_zone} and CURRENCY=${deployment.currency}.`,
     );
   });
+
+program.addCommand(createImportGtfsCommand());
 
 program.addCommand(
   createPlanRoutesCommand({

@@ -1,0 +1,85 @@
+import { z } from 'zod';
+import { parseDegrees } from '../../planner/input/parse-cells';
+
+/** `parse` returns undefined for text that is invalid or ambiguous. */
+export type CellFormat<Value> = { expected: string; parse: (text: string) => Value | undefined };
+
+const TIME_PATTERN = /^(\d{1,3}):([0-5]\d)(?::([0-5]\d)(?:\.0+)?)?\s*(?:([ap])\.?m\.?)?$/;
+const DATE_PATTERN = /^(\d{4})[-/]?(\d\d)[-/]?(\d\d)(?:[.,]0+|[ T]00:00(?::00)?)?$/;
+const isoDate = z.iso.date();
+
+function parseWholeNumber(text: string): number | undefined {
+  // Three zeros after a separator could be thousands, so they are not accepted as decimals.
+  return /^\d{1,15}([.,]00?)?$/.test(text) ? Number.parseInt(text, 10) : undefined;
+}
+
+function parseSeconds(text: string): number | undefined {
+  const match = TIME_PATTERN.exec(text.toLowerCase());
+  if (!match) return undefined;
+  const [, hourText, minutes, seconds = 0, meridiem] = match;
+  let hours = Number(hourText);
+  if (meridiem) {
+    if (hours < 1 || hours > 12) return undefined;
+    hours = (hours % 12) + (meridiem === 'p' ? 12 : 0);
+  }
+  return hours * 3600 + Number(minutes) * 60 + Number(seconds);
+}
+
+function parseDate(text: string): string | undefined {
+  return isoDate.safeParse(DATE_PATTERN.exec(text)?.slice(1).join('-')).data;
+}
+
+function parseTimeZone(timeZone: string): string | undefined {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return timeZone;
+  } catch {
+    return undefined;
+  }
+}
+
+function createCodeFormat(values: Record<number, boolean>): CellFormat<boolean> {
+  return {
+    expected: `one of ${Object.keys(values).join(', ')}`,
+    parse: (text) => values[parseWholeNumber(text) ?? NaN],
+  };
+}
+
+export function createReferenceFormat<Value>(
+  valuesById: Map<string, Value>,
+  fileName: string,
+): CellFormat<Value> {
+  return { expected: `an id from ${fileName}`, parse: (id) => valuesById.get(id) };
+}
+
+export const ID: CellFormat<string> = { expected: 'an id', parse: (text) => text };
+export const NAME: CellFormat<string> = {
+  expected: 'a name of at most 200 characters',
+  parse: (text) =>
+    text.length <= 200 && !text.includes('\0') ? text.replace(/\s+/g, ' ').normalize() : undefined,
+};
+export const WHOLE_NUMBER: CellFormat<number> = {
+  expected: 'a whole number',
+  parse: parseWholeNumber,
+};
+export const TIME: CellFormat<number> = {
+  expected: 'a time such as 07:45:00 or 25:10:00',
+  parse: parseSeconds,
+};
+export const DATE: CellFormat<string> = { expected: 'a date such as 20270131', parse: parseDate };
+export const TIME_ZONE: CellFormat<string> = {
+  expected: 'a time zone such as America/Sao_Paulo',
+  parse: parseTimeZone,
+};
+export const LATITUDE: CellFormat<number> = {
+  expected: 'degrees from -90 to 90',
+  parse: (text) => parseDegrees(text, 90),
+};
+export const LONGITUDE: CellFormat<number> = {
+  expected: 'degrees from -180 to 180',
+  parse: (text) => parseDegrees(text, 180),
+};
+export const WEEKDAY_FLAG = createCodeFormat({ 0: false, 1: true });
+export const EXCEPTION_TYPE = createCodeFormat({ 1: true, 2: false });
+/** Types 2 and 3 mean "by arrangement", and a booking is one. */
+export const BOARDING_TYPE = createCodeFormat({ 0: true, 1: false, 2: true, 3: true });
