@@ -104,6 +104,12 @@ describe('arrivals and departures', () => {
     expect(progress.meters).toBeCloseTo(1500);
   });
 
+  test('does not depart a stop that the road overshoots before it turns in', () => {
+    const line = createLine([origin, [2000, 0], [4000, 0]]);
+    const fixes = simulateDrive([origin, [2300, 500], [2000, 0]]);
+    expect(getFinalProgress(line, fixes).departedStopCount).toBe(1);
+  });
+
   test.each([
     { name: 'a loop', line: loop, path: loopPath },
     { name: 'a road used twice', line: outAndBack, path: outAndBackPath },

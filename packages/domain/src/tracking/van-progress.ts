@@ -32,6 +32,8 @@ export type VanProgress = {
   joinCandidates: JoinCandidate[];
 };
 
+type Match = { meters: number; offsetMeters: number; isJoin?: boolean };
+
 /** A van has arrived when it is this far short of a stop. */
 export const ARRIVAL_METERS = 30;
 
@@ -85,16 +87,20 @@ function findOnwardMatches(line: RouteLine, previous: VanProgress, last: TrailPo
   return findMatches(line, fix, previous.confirmedMeters - GPS_NOISE_METERS, toMeters);
 }
 
-/** One outlier must not depart a stop, so progress normally counts once two fixes agree on it. */
-function getConfirmedMeters(previous: VanProgress, point: TrailPoint): number {
+/**
+ * One outlier must not depart a stop, so progress normally counts once two fixes agree on it.
+ * A fix far to the side, as on a straight leg, leaves the same distance unconfirmed.
+ */
+function getConfirmedMeters(previous: VanProgress, point: TrailPoint, match: Match): number {
   const last = previous.trail.at(-1);
-  if (!last) return 0;
-  const isTrusted =
-    point.atMs - last.atMs >= SPARSE_INTERVAL_MS && isPlausibleProgress(last, point);
-  return Math.max(
-    Math.min(last.meters, point.meters),
+  const isSparse = last && point.atMs - last.atMs >= SPARSE_INTERVAL_MS;
+  const isTrusted = match.isJoin || (isSparse && isPlausibleProgress(last, point));
+  const supportedMeters = Math.max(
+    last?.meters ?? 0,
     isTrusted ? point.meters - NOISE_SPREAD_METERS : 0,
   );
+  const certainMeters = point.meters - Math.max(0, match.offsetMeters - GPS_NOISE_METERS);
+  return Math.max(previous.confirmedMeters, Math.min(supportedMeters, certainMeters));
 }
 
 function countDepartedStops(line: RouteLine, meters: number, confirmedMeters: number): number {
@@ -120,11 +126,11 @@ function moveAlongLine(
   line: RouteLine,
   previous: VanProgress,
   fix: Fix,
-  match: { meters: number; confirmedMeters?: number },
+  match: Match,
 ): VanProgress {
   const meters = Math.max(match.meters, previous.confirmedMeters);
   const point = { atMs: fix.recordedAtMs, meters };
-  const confirmedMeters = Math.max(getConfirmedMeters(previous, point), match.confirmedMeters ?? 0);
+  const confirmedMeters = getConfirmedMeters(previous, point, match);
   const departedStopCount = countDepartedStops(line, meters, confirmedMeters);
   return {
     lastFix: fix,
@@ -187,7 +193,5 @@ export function advanceProgress(
     }),
   };
   const join = findJoin(line, offRoute, scheduledDepartureMs);
-  if (!join) return offRoute;
-  const confirmedMeters = join.meters - NOISE_SPREAD_METERS;
-  return moveAlongLine(line, previous, fix, { meters: join.meters, confirmedMeters });
+  return join ? moveAlongLine(line, previous, fix, { ...join, isJoin: true }) : offRoute;
 }
