@@ -1,0 +1,36 @@
+/** A search between these two finds the demo rider's commute. */
+export const DEMO_ORIGIN_ADDRESS = 'Rua Carazinho, 120';
+export const DEMO_DESTINATION_ADDRESS = 'Rua dos Andradas, 1234';
+
+export const ADDRESSES: [address: string, lat: number, lng: number][] = [
+  [DEMO_ORIGIN_ADDRESS, -30.0424, -51.183],
+  [DEMO_DESTINATION_ADDRESS, -30.03, -51.2288],
+  ['Avenida Saturnino de Brito, 1500', -30.0398, -51.154],
+  ['Avenida Protásio Alves, 6200', -30.0411, -51.1575],
+  ['Rua Professor Cristiano Fischer, 180', -30.0412, -51.1718],
+  ['Rua Barão do Amazonas, 210', -30.0455, -51.1852],
+  ['Avenida Coronel Lucas de Oliveira, 1800', -30.0394, -51.1944],
+  ['Rua Vicente da Fontoura, 2700', -30.0418, -51.1965],
+  ['Rua Ramiro Barcelos, 2350', -30.0387, -51.2082],
+  ['Rua Fernandes Vieira, 560', -30.0344, -51.2111],
+  ['Avenida Osvaldo Aranha, 440', -30.0332, -51.2168],
+  ['Rua Sarmento Leite, 245', -30.0316, -51.2201],
+  ['Praça da Matriz', -30.0329, -51.2302],
+  ['Mercado Público', -30.0275, -51.2278],
+  ['Avenida João Wallig, 1800', -30.0255, -51.1632],
+  ['Avenida Doutor Nilo Peçanha, 1600', -30.0275, -51.1732],
+  ['Avenida Carlos Gomes, 700', -30.0265, -51.1823],
+  ['Rua Anita Garibaldi, 1100', -30.0261, -51.1842],
+  ['Rua 24 de Outubro, 1100', -30.0236, -51.1985],
+  ['Rua Padre Chagas, 300', -30.0238, -51.2022],
+  ['Rua Ramiro Barcelos, 910', -30.0266, -51.2092],
+  ['Avenida Independência, 270', -30.0295, -51.2197],
+  ['Avenida Wenceslau Escobar, 1200', -30.102, -51.2503],
+  ['Avenida Diário de Notícias, 300', -30.0842, -51.2472],
+  ['Avenida Icaraí, 600', -30.0858, -51.2408],
+  ['Avenida Padre Cacique, 2000', -30.0775, -51.2452],
+  ['Avenida Padre Cacique, 891', -30.066, -51.2346],
+  ['Avenida Praia de Belas, 1181', -30.0495, -51.2279],
+  ['Avenida Ipiranga, 40', -30.0475, -51.2288],
+  ['Avenida Borges de Medeiros, 1501', -30.0414, -51.2287],
+];
