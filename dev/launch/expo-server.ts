@@ -1,0 +1,51 @@
+import { fileURLToPath } from 'node:url';
+import { execa } from 'execa';
+import type { Addresses } from './addresses';
+
+const APP_DIRECTORY = fileURLToPath(new URL('../app', import.meta.url));
+
+/** Starts the Expo dev server for dev/app. Only its errors and warnings reach the terminal. */
+export function startExpoServer({ apiPort, appPort, lanHosts }: Addresses) {
+  const hostType = lanHosts.length > 0 ? 'lan' : 'localhost';
+  const subprocess = execa('expo', ['start', '--port', String(appPort), '--host', hostType], {
+    cwd: APP_DIRECTORY,
+    preferLocal: true,
+    env: {
+      EXPO_OFFLINE: '1',
+      EXPO_PUBLIC_API_PORT: String(apiPort),
+      BROWSER: 'none',
+      // With CI set, Metro does not watch files.
+      CI: undefined,
+    },
+    stdio: ['ignore', 'ignore', 'inherit'],
+    // Its own process group, so that one signal also reaches Metro's workers.
+    detached: true,
+    reject: false,
+  });
+
+  function killProcessGroup(): void {
+    process.off('exit', killProcessGroup);
+    if (subprocess.pid === undefined) return;
+    try {
+      process.kill(-subprocess.pid, 'SIGKILL');
+    } catch {
+      // The group has already exited, or the platform has no process groups.
+      subprocess.kill('SIGKILL');
+    }
+  }
+  process.on('exit', killProcessGroup);
+
+  let isStopping = false;
+
+  async function stop(): Promise<void> {
+    isStopping = true;
+    killProcessGroup();
+    await subprocess;
+  }
+
+  function onUnexpectedExit(listener: () => void): void {
+    void subprocess.then(() => isStopping || listener());
+  }
+
+  return { url: `http://localhost:${appPort}`, stop, onUnexpectedExit };
+}
