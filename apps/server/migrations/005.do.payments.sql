@@ -32,12 +32,14 @@ create table charge (
   settled_on date,
   note text,
   next_attempt_at timestamptz default get_current_time(),
+  is_retry_requested boolean not null default false,
   constraint charge_settlement_has_date
     check ((status in ('succeeded', 'written_off')) = (settled_on is not null))
 );
 create index on charge (rider_id, billed_on);
 create index charge_unpaid_idx on charge (rider_id) where settled_on is null;
 create index charge_due_idx on charge (next_attempt_at) where next_attempt_at is not null;
+create index charge_retry_idx on charge (rider_id) where is_retry_requested;
 comment on table charge is 'The price of one completed trip. Change it only through the ops functions.';
 comment on column charge.id is 'Generated.';
 comment on column charge.booking_id is 'The trip.';
@@ -52,6 +54,7 @@ comment on column charge.billed_on is 'The date of the run.';
 comment on column charge.settled_on is 'Local date on which it was paid or written off.';
 comment on column charge.note is 'Why it was written off. Cleared on account deletion.';
 comment on column charge.next_attempt_at is 'When the next automatic attempt is due.';
+comment on column charge.is_retry_requested is 'The rider saved a card or chose Pay now, and that attempt has not begun yet.';
 
 create table charge_attempt (
   charge_id uuid primary key references charge,

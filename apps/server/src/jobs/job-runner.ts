@@ -3,6 +3,8 @@ import type { Metrics } from '../http/metrics';
 import type { Dependencies, JobName, JobRunner } from '../services';
 import { JOBS } from './jobs';
 
+const RETRY_AFTER_FAILURE_SECONDS = 5;
+
 function ignoreLoggedError(): void {}
 
 /**
@@ -12,15 +14,18 @@ function ignoreLoggedError(): void {}
 export function createJobRunner(dependencies: Dependencies, metrics: Metrics): JobRunner {
   const latestPasses = new Map<JobName, Promise<void>>();
   const waitingPasses = new Map<JobName, Promise<void>>();
-  const timers: NodeJS.Timeout[] = [];
-  let isStopped = false;
+  const timers = new Map<JobName, NodeJS.Timeout>();
+  const stopController = new AbortController();
+  const { signal } = stopController;
 
   async function runPass(name: JobName): Promise<void> {
     waitingPasses.delete(name);
     const endTimer = metrics.jobDuration.startTimer({ job: name });
     try {
       let hasMore = true;
-      while (hasMore && !isStopped) hasMore = (await JOBS[name].runBatch(dependencies)) === true;
+      while (hasMore && !signal.aborted) {
+        hasMore = (await JOBS[name].runBatch(dependencies, signal)) === true;
+      }
       endTimer({ outcome: 'succeeded' });
     } catch (error) {
       endTimer({ outcome: 'failed' });
@@ -39,24 +44,28 @@ export function createJobRunner(dependencies: Dependencies, metrics: Metrics): J
     return pass;
   }
 
-  async function sweep(name: JobName): Promise<void> {
-    await run(name);
-    await dependencies.db.query(sql`
-      insert into job_status (name, succeeded_at) values (${name}, get_current_time())
-      on conflict (name) do update set succeeded_at = excluded.succeeded_at`);
+  async function runSweep(name: JobName): Promise<void> {
+    let delaySeconds = JOBS[name].intervalSeconds;
+    try {
+      await run(name);
+      await dependencies.db.query(sql`
+        insert into job_status (name, succeeded_at) values (${name}, get_current_time())
+        on conflict (name) do update set succeeded_at = excluded.succeeded_at`);
+    } catch {
+      delaySeconds = Math.min(delaySeconds, RETRY_AFTER_FAILURE_SECONDS);
+    }
+    if (signal.aborted) return;
+    const timer = setTimeout(() => void runSweep(name), delaySeconds * 1000);
+    timers.set(name, timer);
   }
 
   function startSweeps(): void {
-    for (const name of Object.keys(JOBS) as JobName[]) {
-      const startSweep = () => void sweep(name).catch(ignoreLoggedError);
-      timers.push(setInterval(startSweep, JOBS[name].intervalSeconds * 1000));
-      startSweep();
-    }
+    for (const name of Object.keys(JOBS) as JobName[]) void runSweep(name);
   }
 
   async function stop(): Promise<void> {
-    isStopped = true;
-    for (const timer of timers) clearInterval(timer);
+    stopController.abort();
+    for (const timer of timers.values()) clearTimeout(timer);
     await Promise.all(latestPasses.values());
   }
 

@@ -11,8 +11,8 @@ import { deleteExpiredRows } from './delete-expired-rows';
 
 type Job = {
   intervalSeconds: number;
-  /** Resolves to true if more rows may be due. */
-  runBatch: (dependencies: Dependencies) => Promise<boolean | void>;
+  /** Resolves to true if more rows may be due. `signal` aborts when the server stops. */
+  runBatch: (dependencies: Dependencies, signal: AbortSignal) => Promise<boolean | void>;
 };
 
 async function sendTimelyNotices({ db }: Dependencies): Promise<void> {

@@ -29,6 +29,7 @@ begin
   if old.settled_on is null and new.status in ('succeeded', 'written_off') then
     new.settled_on := app.get_accounting_date();
     new.next_attempt_at := null;
+    new.is_retry_requested := false;
   end if;
   if old.settled_on is null then
     new.updated_at := get_current_time();
@@ -62,6 +63,19 @@ end $$;
 
 create trigger announce_refusal after update on charge
   for each row when (old.attempts < new.attempts) execute function app.announce_refusal();
+
+-- Waitlists skip a blocked rider, so a seat that came free meanwhile may still be free.
+create function app.resume_waitlists() returns trigger
+language plpgsql as $$
+begin
+  perform app.serve_waitlist(run_id)
+  from (select run_id from waitlist_entry where rider_id = new.rider_id order by run_id) runs;
+  return null;
+end $$;
+
+create trigger resume_waitlists after update on charge
+  for each row when (old.status = 'failed' and new.status <> 'failed')
+  execute function app.resume_waitlists();
 
 create view app.receipt as
 select

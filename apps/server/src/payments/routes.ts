@@ -4,7 +4,7 @@ import { limitUserAction } from '../accounts/rate-limits';
 import { sql } from '../database/database';
 import { PAGE_QUERY_LIMIT, toPage } from '../http/page';
 import { defineRoute } from '../http/route';
-import { collectOwedCharges } from './collect-charges';
+import { collectRequestedRetries, requestRetries } from './collect-charges';
 import { buildStatement } from './statement';
 
 // Stops an account from being used to test stolen cards.
@@ -14,18 +14,22 @@ export const paymentRoutes = [
   defineRoute(contract.saveCard, async (context) => {
     const { db, user, body } = context;
     await limitUserAction(context, 'payment', MAX_PAYMENT_ACTIONS_PER_HOUR);
-    await db.query(sql`
-      insert into payment_method (user_id, provider_token, brand, last4)
-      values (${user.id}, ${body.token}, ${body.brand}, ${body.last4})
-      on conflict (user_id) where is_default do update
-      set provider_token = excluded.provider_token, brand = excluded.brand, last4 = excluded.last4`);
-    await collectOwedCharges(context, user.id);
+    await db.transaction(async (transaction) => {
+      await transaction.query(sql`
+        insert into payment_method (user_id, provider_token, brand, last4)
+        values (${user.id}, ${body.token}, ${body.brand}, ${body.last4})
+        on conflict (user_id) where is_default do update
+        set provider_token = excluded.provider_token, brand = excluded.brand, last4 = excluded.last4`);
+      await requestRetries(transaction, user.id);
+    });
+    await collectRequestedRetries(context, user.id);
     return loadAccount(db, user.id);
   }),
 
   defineRoute(contract.payOwedCharges, async (context) => {
     await limitUserAction(context, 'payment', MAX_PAYMENT_ACTIONS_PER_HOUR);
-    await collectOwedCharges(context, context.user.id);
+    await requestRetries(context.db, context.user.id);
+    await collectRequestedRetries(context, context.user.id);
     return loadAccount(context.db, context.user.id);
   }),
 

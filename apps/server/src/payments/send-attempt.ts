@@ -7,7 +7,8 @@ export const PROCESSOR_TIMEOUT_SECONDS = 20;
 const MAX_REFUSALS = 3;
 const RETRY_AFTER_REFUSAL_HOURS = 6;
 const FIRST_RESEND_SECONDS = 2;
-const MAX_RESEND_SECONDS = 15 * 60;
+/** With one timeout and one sweep, an attempt is answered within 60 s of the end of an outage. */
+const MAX_RESEND_SECONDS = 30;
 
 export type Attempt = {
   charge_id: string;
