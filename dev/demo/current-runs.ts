@@ -70,7 +70,8 @@ export async function ensureCurrentRuns(transaction: DemoTransaction): Promise<v
   const liveVanDriverId = await findDriverId(db, LIVE_VAN_DRIVER);
   if (liveVanDriverId) await ensureLiveVanRun(transaction, liveVanDriverId);
 
-  // The drivers' notices about this transaction's timetable edits are noise.
+  // Deferred triggers notify the drivers of these timetable edits, which would flood their inboxes.
+  await db.query(sql`set constraints all immediate`);
   await db.query(sql`
     delete from notice
     where user_id in (${demoDriverId}, ${liveVanDriverId})

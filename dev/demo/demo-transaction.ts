@@ -4,7 +4,8 @@ import { createMailer } from '@shuttle/server/accounts/mailer';
 import { createTokenCodec } from '@shuttle/server/accounts/tokens';
 import { API_ROUTES } from '@shuttle/server/app';
 import { sql, type Database, type Queryable } from '@shuttle/server/database/database';
-import { JOBS } from '@shuttle/server/jobs/jobs';
+import { createMetrics } from '@shuttle/server/http/metrics';
+import { createJobRunner } from '@shuttle/server/jobs/job-runner';
 import { createPushService } from '@shuttle/server/notices/push-service';
 import type { Dependencies, JobName } from '@shuttle/server/services';
 import type { LocalServer } from '../stand-ins/local-server';
@@ -61,11 +62,7 @@ async function bindServer(server: LocalServer, db: Database): Promise<DemoTransa
     await db.query(sql`select set_config('shuttle.now', ${new Date(timeMs).toISOString()}, true)`);
   }
 
-  async function runJob(name: JobName): Promise<void> {
-    let hasMore = true;
-    while (hasMore) hasMore = (await JOBS[name].runBatch(dependencies)) === true;
-  }
-
+  const { run: runJob } = createJobRunner(dependencies, createMetrics());
   const services = {
     ...dependencies,
     tokens: createTokenCodec(settings.SESSION_SECRET),

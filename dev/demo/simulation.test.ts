@@ -6,7 +6,7 @@ import { sql } from '@shuttle/server/database/database';
 import { addDays, getWeekday } from '@shuttle/domain/calendar-date';
 import { beforeAll, expect, test } from 'vitest';
 import { signInByEmail } from '../testing/http-client';
-import { createRider } from '../testing/people';
+import { createRider, getNotices } from '../testing/people';
 import { createRunControls, reloadTrip } from '../testing/rides';
 import { MONDAY, startTestServer, toInstant } from '../testing/test-server';
 import { selectDate } from './bookings';
@@ -135,6 +135,14 @@ test('hours of running across midnight leave a startable run and nothing to atte
     expect(await findStartableRun()).toMatchObject({ passenger_count: 5 });
     expect(await listProblems(server)).toEqual([]);
   }
+});
+
+test('moving the extra departure sends the demo driver no notice', async () => {
+  const simulation = await startSimulationAt('02:00');
+
+  await advanceBy(simulation, { minutes: 50 });
+
+  expect(await getNotices(driver)).toEqual([]);
 });
 
 test('restarts reuse the schedules of earlier days', async () => {
