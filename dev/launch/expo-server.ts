@@ -12,6 +12,8 @@ export function startExpoServer({ apiPort, appPort, lanHosts }: Addresses) {
     preferLocal: true,
     env: {
       EXPO_OFFLINE: '1',
+      // Even offline, Expo would otherwise try to download the desktop debugger.
+      EXPO_UNSTABLE_HEADLESS: '1',
       EXPO_PUBLIC_API_PORT: String(apiPort),
       BROWSER: 'none',
       // With CI set, Metro does not watch files.
