@@ -35,7 +35,8 @@ comment on column job_status.succeeded_at is 'When a server last completed it.';
 
 create table audit_log (
   id bigint generated always as identity primary key,
-  changed_at timestamptz not null default get_current_time(),
+  -- Not get_current_time(), which any session can move.
+  changed_at timestamptz not null default now(),
   database_user text not null default session_user,
   table_name text not null,
   operation text not null,

@@ -1,12 +1,19 @@
+create function app.normalize_email(email text) returns text
+language plpgsql as $$
+begin
+  email := nullif(lower(btrim(email)), '');
+  if email !~ '^[^@\s]+@[^@\s]+\.[^@\s]+$' then
+    perform app.refuse('invalid_edit', format('"%s" is not an email address.', email),
+      'Write it like ana@example.com.');
+  end if;
+  return email;
+end $$;
+
 create function app.normalize_profile() returns trigger
 language plpgsql as $$
 begin
-  new.email := lower(btrim(new.email));
+  new.email := app.normalize_email(new.email);
   new.name := nullif(btrim(new.name), '');
-  if new.email !~ '^[^@\s]+@[^@\s]+\.[^@\s]+$' then
-    perform app.refuse('invalid_edit', format('"%s" is not an email address.', new.email),
-      'Write it like ana@example.com.');
-  end if;
   return new;
 end $$;
 

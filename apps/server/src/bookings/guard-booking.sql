@@ -32,16 +32,56 @@ begin
       'Choose two stops of the route; the pickup has the lower seq.');
   end if;
 
-  new.currency := (select currency from setting);
-  if new.status = 'requested' then
-    insert into reservation (rider_id, source) values (new.rider_id, 'console')
-    returning id into new.reservation_id;
+  if (new.km >= 0 and new.price_cents >= 0) is not true then
+    perform app.refuse('invalid_edit', 'A booking needs its km and price_cents, each 0 or more.',
+      format('This trip is %s km, at %s cents per km.', km, rate_cents_per_km))
+    from app.fare_basis
+    where (pickup_stop_id, dropoff_stop_id) = (new.pickup_stop_id, new.dropoff_stop_id);
   end if;
+
+  -- A row copied in a table editor arrives with the automatic columns of the original.
+  new.currency := (select currency from setting);
+  new.sequence_number := nextval('booking_sequence_number_seq');
+  new.cancelled_at := null;
+  new.cancel_reason := null;
+
+  -- One reservation per rider and transaction, so that several dates make one notice.
+  new.reservation_id := md5(app.get_transaction_key() || new.rider_id)::uuid;
+  insert into reservation (id, rider_id, source) values (new.reservation_id, new.rider_id, 'console')
+  on conflict do nothing;
   return new;
 end $$;
 
 create trigger complete_insert before insert on booking
-  for each row when (new.reservation_id is null) execute function app.complete_console_booking();
+  for each row when (new.reservation_id is null or app.is_operator())
+  execute function app.complete_console_booking();
+
+-- The confirm_booking job announces the seats that it gives. These are the others.
+create function app.record_console_confirmation() returns trigger
+language plpgsql as $$
+begin
+  insert into booking_edit (booking_ids)
+  select array[new.id] from reservation where id = new.reservation_id and settled_at is null;
+  return null;
+end $$;
+
+create trigger record_confirmed_insert after insert on booking
+  for each row when (new.status = 'confirmed') execute function app.record_console_confirmation();
+create trigger record_confirmation after update on booking
+  for each row when (old.status = 'requested' and new.status = 'confirmed' and app.is_operator())
+  execute function app.record_console_confirmation();
+
+create function app.announce_console_bookings(booking_ids uuid[]) returns void
+language plpgsql as $$
+begin
+  perform app.send_edit_notice(rider_id, 'confirmed', app.format_count(count(*), 'trip') || ' confirmed',
+    format('We booked you a seat for %s.', app.format_dates(array_agg(run.date))),
+    app.get_trips_link(array_agg(booking.id)))
+  from booking
+  join run on run.id = booking.run_id
+  where booking.id = any (booking_ids) and booking.status = 'confirmed'
+  group by rider_id;
+end $$;
 
 create trigger refuse_delete before delete on booking
   for each row execute function app.refuse_edit('A booking cannot be deleted.',
@@ -67,10 +107,24 @@ end $$;
 
 create trigger refuse_ticket_change
   before update of
-    id, run_id, rider_id, pickup_stop_id, dropoff_stop_id, created_at, reservation_id,
+    id, run_id, rider_id, pickup_stop_id, dropoff_stop_id, created_at, reservation_id, sequence_number,
     pickup_at, dropoff_at, pickup_name, dropoff_name, route_name
   on booking
-  for each row when (pg_trigger_depth() = 0) execute function app.refuse_ticket_change();
+  for each row when (app.is_direct_edit()) execute function app.refuse_ticket_change();
+
+create trigger refuse_reason_change before update of cancelled_at, cancel_reason on booking
+  for each row when (
+    old.status = new.status
+    and (old.cancelled_at, old.cancel_reason) is distinct from (new.cancelled_at, new.cancel_reason)
+  )
+  execute function app.refuse_edit('When and why a booking was cancelled is recorded as it is cancelled.',
+    'To cancel a booking, set status = ''cancelled''.');
+
+-- Other reasons would leave the rider untold, or let their standing reservation book the date again.
+create trigger refuse_operator_reason before update of cancel_reason on booking
+  for each row when (old.status <> 'cancelled' and new.cancel_reason <> 'operator' and app.is_operator())
+  execute function app.refuse_edit('A booking that you cancel has the reason "operator".',
+    'Set status = ''cancelled'', and leave cancel_reason as it is.');
 
 create function app.change_booking_status() returns trigger
 language plpgsql as $$
@@ -80,6 +134,7 @@ declare
   allowed_run_statuses run_status[] := case
     when old.status = 'requested' and new.status = 'cancelled'
       then '{scheduled,in_progress,finished,cancelled}'
+    when old.status = 'requested' and new.status = 'confirmed' then '{scheduled,in_progress}'
     when old.status not in ('confirmed', 'boarded', 'no_show') then null
     when new.status = 'cancelled' then '{scheduled,in_progress,cancelled}'
     when old.status = 'confirmed' and new.status = 'no_show' then '{in_progress,finished}'
@@ -107,8 +162,11 @@ begin
   return new;
 end $$;
 
--- Confirmation is the most frequent change, and only the run's capacity constrains it.
+-- Confirmation is the server's most frequent change, and app.settle_reservations has checked it.
 create trigger change_status before update on booking
   for each row
-  when (old.status <> new.status and not (old.status = 'requested' and new.status = 'confirmed'))
+  when (
+    old.status <> new.status
+    and (not (old.status = 'requested' and new.status = 'confirmed') or app.is_operator())
+  )
   execute function app.change_booking_status();

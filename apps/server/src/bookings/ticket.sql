@@ -42,7 +42,7 @@ begin
   join app.ticket_details details using (run_id, pickup_stop_id, dropoff_stop_id)
   where booking.id = any (booking_ids) and booking.status <> 'cancelled' and not is_in_order;
 
-  perform app.send_notice(rider_id, 'trip_changed', 'Your trip has changed',
+  perform app.send_edit_notice(rider_id, 'trip_changed', 'Your trip has changed',
     concat_ws(' ',
       app.format_dates(array_agg(run.date)) || ':',
       (array_agg(

@@ -15,6 +15,18 @@ begin
   perform app.refuse('invalid_edit', tg_argv[0], tg_argv[1]);
 end $$;
 
+-- True in an operator's own statement. False for the server, and inside triggers and ops functions,
+-- which run as their owner, so it belongs in a trigger's WHEN clause.
+create function app.is_operator() returns boolean
+language sql stable
+return not has_schema_privilege('app', 'usage');
+
+-- False for the statements of our own triggers, which maintain the automatic columns. The depth
+-- alone would also trust a trigger that an operator put on a temporary table.
+create function app.is_direct_edit() returns boolean
+language sql stable
+return pg_trigger_depth() = 0 or app.is_operator();
+
 create function app.get_local_date(time_zone text) returns date
 language sql stable parallel safe
 return (get_current_time() at time zone time_zone)::date;
@@ -67,3 +79,10 @@ return box(
   center - point(radius_meters / 111000 / greatest(cos(radians(center[1])), 0.001), radius_meters / 111000),
   center + point(radius_meters / 111000 / greatest(cos(radians(center[1])), 0.001), radius_meters / 111000)
 );
+
+-- The migration tool creates this table without comments.
+comment on table schema_version is 'The table migrations that have been applied.';
+comment on column schema_version.version is 'The number in the migration''s file name.';
+comment on column schema_version.name is 'The rest of its file name.';
+comment on column schema_version.md5 is 'Checksum of the file when it was applied.';
+comment on column schema_version.run_at is 'When it was applied.';

@@ -5,6 +5,9 @@ declare
   old_row jsonb := to_jsonb(old);
   new_row jsonb := to_jsonb(new);
   omitted_columns text[] := '{id}';
+  row_id text := coalesce(new_row ->> 'id', old_row ->> 'id', new_row ->> 'booking_id');
+  -- A rider's id would outlive their account here.
+  is_rider_profile boolean := tg_table_name = 'profile' and coalesce(new_row, old_row) ->> 'role' = 'rider';
 begin
   if tg_nargs > 0 or tg_op = 'UPDATE' then
     omitted_columns := array(
@@ -14,7 +17,7 @@ begin
   end if;
 
   insert into audit_log (table_name, operation, row_id, old_values, new_values)
-  select tg_table_name, tg_op, coalesce(new_row ->> 'id', old_row ->> 'id', new_row ->> 'booking_id'),
+  select tg_table_name, tg_op, case when not is_rider_profile then row_id end,
     old_row - omitted_columns, new_row - omitted_columns
   where coalesce(new_row, old_row) - omitted_columns <> '{}';
   return null;
@@ -34,19 +37,29 @@ begin
 end $$;
 
 create trigger audit after update on setting
-  for each row when (old.places_version = new.places_version)
-  execute function app.record_audit_entry();
+  for each row execute function app.record_audit_entry(
+    'time_zone', 'currency', 'live_tracking_enabled', 'operator_name', 'operator_email', 'operator_phone');
 create trigger audit after update on proposal
   for each row execute function app.record_audit_entry();
+create trigger audit_operator after insert or delete on proposal
+  for each row when (app.is_operator()) execute function app.record_audit_entry();
+-- Without coordinates: until the operator has checked it, a proposed stop may be at a rider's door.
+create trigger audit after insert or update or delete on proposal_stop
+  for each row when (app.is_operator()) execute function app.record_audit_entry('proposal_id', 'seq', 'name');
 create trigger audit after update on run
-  for each row when (pg_trigger_depth() = 0)
+  for each row when (app.is_direct_edit())
   execute function app.record_audit_entry('status', 'driver_id', 'vehicle_plate', 'vehicle_capacity', 'needs_review');
 create trigger audit_insert after insert on profile
-  for each row when (new.role = 'driver') execute function app.record_audit_entry('role');
+  for each row when (new.role = 'driver' or app.is_operator()) execute function app.record_audit_entry('role');
 create trigger audit_update after update of role on profile
   for each row execute function app.record_audit_entry('role');
-create trigger audit after update on booking
-  for each row when (old.status <> new.status and new.cancel_reason in ('operator', 'smaller_van'))
+create trigger audit_delete after delete on profile
+  for each row when (old.role = 'driver' or app.is_operator()) execute function app.record_audit_entry('role');
+create trigger audit_insert after insert on booking
+  for each row when (app.is_operator()) execute function app.record_audit_entry('run_id', 'status', 'price_cents');
+create trigger audit_update after update on booking
+  for each row
+  when (old.status <> new.status and (new.cancel_reason in ('operator', 'smaller_van') or app.is_operator()))
   execute function app.record_audit_entry('status', 'cancel_reason');
 create trigger audit after update on charge
   for each row when (new.status = 'written_off') execute function app.record_audit_entry('status');
@@ -54,3 +67,18 @@ create trigger audit after update on late_mark
   for each row execute function app.record_audit_entry('is_accepted');
 create trigger audit after update of status on route_request
   for each row execute function app.record_audit_entry('status');
+
+-- A new email address hands the account to someone else, so the fact is kept, without the values.
+create function app.record_identity_change() returns trigger
+language plpgsql as $$
+begin
+  insert into audit_log (table_name, operation, row_id, new_values)
+  values (tg_table_name, tg_op, case when new.role = 'driver' then new.id end, jsonb_build_object(
+    'is_email_changed', old.email is distinct from new.email,
+    'is_name_changed', old.name is distinct from new.name));
+  return null;
+end $$;
+
+create trigger audit_identity after update on profile
+  for each row when ((old.email, old.name) is distinct from (new.email, new.name) and app.is_operator())
+  execute function app.record_identity_change();

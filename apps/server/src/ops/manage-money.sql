@@ -22,6 +22,9 @@ begin
       'Wait for its answer. After 20 hours the charge shows in ops.attention, for ops.settle_unknown_charge.');
   end if;
   update charge set status = 'written_off', note = reason where id = target.id;
+  perform app.send_notice(target.rider_id, 'written_off', 'Nothing to pay',
+    'We have waived a payment that you owed. Receipts has the details.', '/receipts',
+    once_per => app.get_transaction_key());
   return format('Wrote off %s cents.', target.amount_cents);
 end $$;
 comment on function ops.write_off_charge is 'Gives up an unpaid charge, so that it no longer blocks the rider.';
@@ -37,7 +40,8 @@ begin
       'To forgive an unpaid charge, use ops.write_off_charge.');
   end if;
   if (amount_cents between 1 and refundable_cents) is not true then
-    perform app.refuse('invalid_edit', format('%s cents of that charge are left to refund.', refundable_cents),
+    perform app.refuse('invalid_edit',
+      format('A refund of %s cents is not possible: %s cents are left to refund.', amount_cents, refundable_cents),
       'Give the amount in cents. ops.charge_list shows what was refunded already.');
   end if;
 
@@ -66,8 +70,8 @@ begin
   delete from charge_attempt attempt
   where attempt.charge_id = target.id and app.is_outcome_unknown(created_at) and was_debited is not null;
   if not found then
-    perform app.refuse('invalid_edit', 'That charge is not waiting for a true or false from you.',
-      'ops.attention lists the charges whose outcome is unknown.');
+    perform app.refuse('invalid_edit', 'Only a charge of unknown outcome can be settled, with true or false.',
+      'ops.attention lists a charge as unknown once the processor has not answered for 20 hours.');
   end if;
 
   insert into audit_log (table_name, operation, row_id, new_values)
@@ -106,6 +110,10 @@ begin
         'Dismiss the mark with accept => false.');
     end if;
     update booking set status = 'completed' where id = marked.id;
+    perform app.send_notice(marked.rider_id, 'trip_completed', 'Your trip is recorded',
+      format('The driver has confirmed that you rode on %s, so we will charge the booked price.',
+        (select app.format_date(date) from run where id = marked.run_id)),
+      '/receipts');
     return 'The trip is completed, and will be charged at its booked price.';
   elsif existing.status in ('pending', 'failed') then
     return ops.write_off_charge(existing.id, 'The driver reported that the rider did not board.');

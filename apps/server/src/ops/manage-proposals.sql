@@ -16,28 +16,72 @@ create trigger follow_delete before delete on proposal
 
 create trigger refuse_opening before update on proposal
   for each row
-  when (old.status <> new.status and (old.status = 'opened' or (new.status = 'opened' and new.route_id is null)))
-  execute function app.refuse_edit('A proposal is opened once, by a function.',
+  when (old.status <> 'opened' and new.status = 'opened' and (new.route_id is null or app.is_operator()))
+  execute function app.refuse_edit('A proposal is opened by a function, which also creates its route.',
     'SELECT ops.open_proposal(its id, the rate in cents per km);');
 
--- The planner's kilometres and minutes no longer hold once a stop is moved, added or removed.
-create function app.clear_proposal_estimates() returns trigger
+-- Trigger argument: the column that holds the proposal's id.
+create function app.protect_opened_proposal() returns trigger
 language plpgsql as $$
 begin
-  update proposal_stop set km_from_start = null, offset_min = null
-  where proposal_id = coalesce(new.proposal_id, old.proposal_id);
+  perform app.refuse('invalid_edit', format('Proposal %s is already a route, which an edit here would not change.', id),
+    'Edit the route, stop and schedule tables.')
+  from proposal
+  where id = (to_jsonb(coalesce(new, old)) ->> tg_argv[0])::int and status = 'opened';
+  return coalesce(new, old);
+end $$;
+
+create trigger protect_opened before update on proposal
+  for each row when (old is distinct from new and app.is_operator())
+  execute function app.protect_opened_proposal('id');
+create trigger protect_opened before insert or update or delete on proposal_stop
+  for each row when (app.is_operator()) execute function app.protect_opened_proposal('proposal_id');
+
+create function app.explain_repeated_seq() returns trigger
+language plpgsql as $$
+begin
+  perform app.refuse('invalid_edit', format('Two stops of proposal %s have seq %s.', proposal_id, seq),
+    format('Make room first: UPDATE proposal_stop SET seq = seq + 1 WHERE proposal_id = %s AND seq >= %s;',
+      proposal_id, seq))
+  from proposal_stop
+  where (proposal_id, seq) = (new.proposal_id, new.seq) and id <> new.id;
   return null;
 end $$;
 
-create trigger clear_estimates_on_move after update on proposal_stop
-  for each row when ((old.seq, old.lat, old.lng) <> (new.seq, new.lat, new.lng))
-  execute function app.clear_proposal_estimates();
-create trigger clear_estimates_on_insert after insert on proposal_stop
-  for each row when (new.km_from_start is null) execute function app.clear_proposal_estimates();
-create trigger clear_estimates_on_delete after delete on proposal_stop
-  for each row execute function app.clear_proposal_estimates();
+-- Triggers fire in name order. The capital puts this one before the unique constraint's own.
+create trigger "Explain_repeated_seq" after insert or update of proposal_id, seq on proposal_stop
+  for each row execute function app.explain_repeated_seq();
 
-create function ops.open_proposal(proposal_id int, rate_cents_per_km int) returns text
+-- The planner's figures no longer hold once a stop is moved, added or removed. Minutes are worked
+-- out on opening, from the kilometres as the operator leaves them.
+create function app.renew_proposal_estimates() returns trigger
+language plpgsql as $$
+begin
+  update proposal_stop set km_from_start = least(estimate.km, 9999), offset_min = null
+  from (
+    select id, sum(leg_meters) over (order by seq) / 1000 * app.get_road_factor() as km
+    from (
+      select id, seq, app.get_distance_meters(
+        lag(point(lng, lat), 1, point(lng, lat)) over (order by seq), point(lng, lat)) as leg_meters
+      from proposal_stop where proposal_id = coalesce(new.proposal_id, old.proposal_id)
+    ) leg
+  ) estimate
+  where proposal_stop.id = estimate.id;
+  return null;
+end $$;
+
+create trigger renew_estimates_on_move after update on proposal_stop
+  for each row when (
+    (old.seq, old.lat, old.lng) <> (new.seq, new.lat, new.lng)
+    and old.km_from_start is not distinct from new.km_from_start
+  )
+  execute function app.renew_proposal_estimates();
+create trigger renew_estimates_on_insert after insert on proposal_stop
+  for each row when (new.km_from_start is null) execute function app.renew_proposal_estimates();
+create trigger renew_estimates_on_delete after delete on proposal_stop
+  for each row execute function app.renew_proposal_estimates();
+
+create function ops.open_proposal(proposal_id int, rate_cents_per_km int, seats int default 20) returns text
 language plpgsql as $$
 declare
   target proposal;
@@ -60,7 +104,8 @@ begin
       from proposal_stop stop where stop.proposal_id = target.id
     ),
     depart_times => array[target.depart_time],
-    weekdays => target.weekdays
+    weekdays => target.weekdays,
+    seats => seats
   );
   update proposal set route_id = new_route_id where id = target.id;
 
@@ -87,3 +132,12 @@ select
 from proposal
 order by id;
 comment on view ops.proposal_list is 'The planner''s proposals, with their riders and stops.';
+
+create view ops.request_list as
+select
+  request.status, profile.email, origin_label as origin, dest_label as destination,
+  to_char(arrive_by, 'HH24:MI') as arrive_by, weekdays, note, proposal_id, request.id as request_id
+from route_request request
+join profile on profile.id = request.rider_id
+order by request.status, request.created_at;
+comment on view ops.request_list is 'Riders'' route requests, open ones first.';

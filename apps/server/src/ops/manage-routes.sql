@@ -1,5 +1,10 @@
+-- How much longer a road is than the straight line, as the planner assumes by default.
+create function app.get_road_factor() returns float8
+language sql immutable
+return 1.3;
+
 -- Missing kilometres are straight lines between stops. Missing minutes follow the planner's rule:
--- 1.3 times that distance at 25 km/h, plus one minute at each stop on the way.
+-- the road distance at 25 km/h, plus one minute at each stop on the way.
 create function app.insert_stops(new_route_id uuid, stops jsonb) returns void
 language plpgsql as $$
 declare
@@ -14,17 +19,18 @@ begin
       min(km_from_start) over remaining_stops as next_given_km,
       min(offset_min) over remaining_stops as next_given_minutes
     from rows from (
-      jsonb_to_recordset(stops) as (name text, lat float8, lng float8, km_from_start numeric, offset_min int)
+      jsonb_to_recordset(stops) as (name text, lat float8, lng float8, km_from_start numeric, offset_min numeric)
     ) with ordinality
     window remaining_stops as (order by ordinality desc)
     order by ordinality
   loop
     leg_km := coalesce(
-      (given.km_from_start - km) / 1.3,
+      (given.km_from_start - km) / app.get_road_factor(),
       app.get_distance_meters(coalesce(previous_point, point(given.lng, given.lat)), point(given.lng, given.lat)) / 1000);
     km := coalesce(given.km_from_start, least(km + leg_km, given.next_given_km));
     minutes := coalesce(given.offset_min, least(
-      minutes + leg_km * 1.3 / 25 * 60 + (given.ordinality > 2)::int, given.next_given_minutes));
+      minutes + leg_km * app.get_road_factor() / 25 * 60 + (given.ordinality > 2)::int,
+      given.next_given_minutes));
     previous_point := point(given.lng, given.lat);
 
     insert into stop (route_id, seq, name, lat, lng, km_from_start, offset_min)
@@ -34,7 +40,8 @@ end $$;
 
 create function ops.open_route(
   name text, rate_cents_per_km int, stops jsonb,
-  depart_times time[] default '{}', weekdays int[] default '{1,2,3,4,5}', time_zone text default null
+  depart_times time[] default '{}', weekdays int[] default '{1,2,3,4,5}', time_zone text default null,
+  seats int default 20
 ) returns uuid
 language plpgsql as $$
 declare
@@ -49,13 +56,14 @@ begin
   from jsonb_array_elements(stops) with ordinality
   where case when jsonb_typeof(value) = 'object'
     then not value ?& '{name,lat,lng}' or value - '{name,lat,lng,km_from_start,offset_min}'::text[] <> '{}'
+      or value - 'name' @? '$.* ? (@.type() != "number" && @.type() != "null")'
     else true end;
 
   insert into route (name, rate_cents_per_km, time_zone) values (name, rate_cents_per_km, time_zone)
   returning id into new_route_id;
   perform app.insert_stops(new_route_id, stops);
-  insert into schedule (route_id, depart_time, weekdays)
-  select distinct new_route_id, unnest(depart_times), weekdays;
+  insert into schedule (route_id, depart_time, weekdays, vehicle_capacity)
+  select distinct new_route_id, unnest(depart_times), weekdays, seats;
   return new_route_id;
 end $$;
 comment on function ops.open_route is
@@ -82,6 +90,7 @@ begin
       from schedule, unnest(weekdays) weekday
       where route_id = outbound.id and active
     ),
+    seats => (select coalesce(min(vehicle_capacity), 20) from schedule where route_id = outbound.id and active),
     stops => to_jsonb(array(
       select jsonb_build_object(
         'name', stop.name, 'lat', lat, 'lng', lng,
@@ -108,7 +117,7 @@ begin
   where id = return_route_id and outbound.shape is not null;
   return return_route_id;
 end $$;
-comment on function ops.open_return_route is 'Opens a route''s stops in reverse, at its rate and on its weekdays.';
+comment on function ops.open_return_route is 'Opens a route''s stops in reverse, with its rate, weekdays and seats.';
 
 create function app.require_date_range(first_date date, last_date date) returns void
 language plpgsql as $$
@@ -116,6 +125,11 @@ begin
   if (last_date - first_date between 0 and 366) is not true then
     perform app.refuse('invalid_edit', 'The last date must be on or after the first, and within a year of it.',
       'Write dates like ''2027-12-24''.');
+  end if;
+  -- Yesterday may still be today on a route in another time zone.
+  if last_date < app.get_accounting_date() - 1 then
+    perform app.refuse('invalid_edit', format('%s has already passed.', last_date),
+      'Check the year. Dates are written year, month, day.');
   end if;
 end $$;
 

@@ -12,6 +12,22 @@ select run.*, tstzrange(departs_at, departs_at + app.get_route_duration(route_id
 from run
 where status in ('scheduled', 'in_progress');
 
+-- Each open run whose driver or van is on another run at the same time, with that other run.
+create view app.run_overlap as
+select
+  run.id as run_id,
+  run.date,
+  case when other.driver_id = run.driver_id then 'driver' else 'van' end as resource,
+  format('the %s of "%s"', app.format_time(other.departs_at, other.time_zone), route.name) as other_run
+from app.run_period run
+join app.run_period other
+  on other.departs_at between run.departs_at - interval '24 hours' and run.departs_at + interval '24 hours'
+  and (other.driver_id = run.driver_id or other.vehicle_plate = run.vehicle_plate)
+  and other.period && run.period
+  and other.id <> run.id
+join route on route.id = other.route_id
+where run.driver_id is not null or run.vehicle_plate is not null;
+
 create function ops.assign_driver(
   schedule_id uuid, driver_email text, plate text, first_date date, last_date date default null
 ) returns text
@@ -47,19 +63,11 @@ begin
   end if;
 
   perform app.refuse('invalid_edit',
-    format('On %s the %s is already on the %s of "%s".', app.format_date(assigned.date),
-      case when other.driver_id = new_driver_id then 'driver' else 'van' end,
-      app.format_time(other.departs_at, other.time_zone), route.name),
+    format('On %s the %s is already on %s.', app.format_date(date), resource, other_run),
     'Choose another driver or van, or leave that date out. Nothing was changed.')
-  from app.run_period assigned
-  join app.run_period other
-    on other.departs_at between assigned.departs_at - interval '24 hours' and upper(assigned.period)
-    and (other.driver_id = assigned.driver_id or other.vehicle_plate = assigned.vehicle_plate)
-    and other.period && assigned.period
-    and other.id <> assigned.id
-  join route on route.id = other.route_id
-  where assigned.id = any (run_ids)
-  order by assigned.date
+  from app.run_overlap
+  where run_id = any (run_ids)
+  order by date
   limit 1;
   return format('Assigned %s.', app.format_count(cardinality(run_ids), 'run'));
 end $$;
@@ -74,6 +82,10 @@ declare
 begin
   select * into target from run where id = run_id for no key update;
   perform app.require_found(found, 'run', 'ops.today_board, or with ops.find_run');
+  if target.status in ('finished', 'cancelled') then
+    perform app.refuse('invalid_edit', format('The run on %s is %s.', app.format_date(target.date), target.status),
+      'Choose a run that is scheduled or in progress.');
+  end if;
 
   excess_ids := array(
     select id from booking
@@ -106,6 +118,9 @@ begin
   where run_id = any (run_ids) and (cancel_reason is null or cancel_reason = 'run_cancelled')
   group by rider_id;
   get diagnostics rider_count = row_count;
+  -- Without the text, which may name a rider.
+  insert into audit_log (table_name, operation, new_values)
+  values ('notice', 'INSERT', jsonb_build_object('rider_count', rider_count));
   return format('Told %s.', app.format_count(rider_count, 'rider'));
 end $$;
 

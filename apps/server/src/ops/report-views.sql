@@ -81,14 +81,24 @@ movement as (
   union all
   select refunded_on, 'refunded', amount_cents from refund
 ),
+-- A month with no movement still carries what is outstanding.
+calendar as (
+  select generate_series(
+    date_trunc('month', min(date)::timestamp),
+    greatest(max(date), app.get_accounting_date()),
+    '1 month'
+  ) as month_start
+  from movement
+),
 monthly as (
   select
-    to_char(date, 'YYYY-MM') as month,
+    to_char(month_start, 'YYYY-MM') as month,
     coalesce(sum(cents) filter (where kind = 'billed'), 0) as billed_cents,
     coalesce(sum(cents) filter (where kind = 'succeeded'), 0) as collected_cents,
     coalesce(sum(cents) filter (where kind = 'written_off'), 0) as written_off_cents,
     coalesce(sum(cents) filter (where kind = 'refunded'), 0) as refunded_cents
-  from movement
+  from calendar
+  left join movement on date_trunc('month', date::timestamp) = month_start
   group by month
 )
 select

@@ -161,6 +161,9 @@ create function app.validate_setting() returns trigger
 language plpgsql as $$
 begin
   new.time_zone := app.require_time_zone(new.time_zone);
+  new.operator_name := nullif(btrim(new.operator_name), '');
+  new.operator_email := app.normalize_email(new.operator_email);
+  new.operator_phone := nullif(btrim(new.operator_phone), '');
   if new.currency <> old.currency and exists (select from booking) then
     perform app.refuse('invalid_edit',
       format('The currency cannot change to %s: trips are already booked in %s.', new.currency, old.currency),
@@ -169,9 +172,14 @@ begin
   return new;
 end $$;
 
-create trigger validate before update on setting
-  for each row when ((old.time_zone, old.currency) <> (new.time_zone, new.currency))
-  execute function app.validate_setting();
+create trigger validate before update of time_zone, currency, operator_name, operator_email, operator_phone
+  on setting
+  for each row execute function app.validate_setting();
+create trigger refuse_deployment_change before update on setting
+  for each row
+  when ((old.time_zone, old.currency) is distinct from (new.time_zone, new.currency) and app.is_operator())
+  execute function app.refuse_edit('The server sets the time zone and currency each time it starts.',
+    'Change TIME_ZONE or CURRENCY in its settings. A route in another zone has its own time_zone.');
 create trigger refuse_row_change before insert or delete on setting
   for each row execute function app.refuse_edit('The setting table always has exactly one row.',
     'Change it with UPDATE setting SET ...');
