@@ -55,10 +55,11 @@ function renderChangedRoutes(routes: RoutePlan[]): string[] {
 }
 
 function describeOmissions(omissions: Omission[]): string[] {
-  return [...groupBy(omissions, ({ reason }) => reason)].map(
-    ([reason, group]) =>
-      `${formatCount(group.length, 'trip')}: ${reason}. trip_id ${formatExamples(group.map(({ tripId }) => tripId))}`,
-  );
+  return [...groupBy(omissions, ({ kind, reason }) => kind + reason).values()].map((group) => {
+    const [{ kind, reason }] = group;
+    const ids = formatExamples(group.map(({ id }) => JSON.stringify(id)));
+    return `${formatCount(group.length, kind)}: ${reason}. ${kind}_id ${ids}`;
+  });
 }
 
 function formatDeparture(route: RoutePlan, schedule: SchedulePlan): string {

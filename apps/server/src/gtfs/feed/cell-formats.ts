@@ -4,13 +4,24 @@ import { parseDegrees } from '../../planner/input/parse-cells';
 /** `parse` returns undefined for text that is invalid or ambiguous. */
 export type CellFormat<Value> = { expected: string; parse: (text: string) => Value | undefined };
 
+const MAX_NAME_LENGTH = 200;
+// "1.000" could mean a thousand, so at most two zero decimals are accepted.
+const WHOLE_NUMBER_PATTERN = /^\d+([.,]00?|([.,]\d+)?e\+\d+)?$/i;
 const TIME_PATTERN = /^(\d{1,3}):([0-5]\d)(?::([0-5]\d)(?:\.0+)?)?\s*(?:([ap])\.?m\.?)?$/;
-const DATE_PATTERN = /^(\d{4})[-/]?(\d\d)[-/]?(\d\d)(?:[.,]0+|[ T]00:00(?::00)?)?$/;
+const DATE_PATTERN = /^(\d{4})[-/]?(\d\d)[-/]?(\d\d)(?:[ T]00:00(?::00)?)?$/;
 const isoDate = z.iso.date();
 
 function parseWholeNumber(text: string): number | undefined {
-  // Three zeros after a separator could be thousands, so they are not accepted as decimals.
-  return /^\d{1,15}([.,]00?)?$/.test(text) ? Number.parseInt(text, 10) : undefined;
+  const value = Number(text.replace(',', '.'));
+  return WHOLE_NUMBER_PATTERN.test(text) && Number.isSafeInteger(value) ? value : undefined;
+}
+
+function parseName(text: string): string | undefined {
+  const name = text
+    .replace(/[\s\p{Control}]+/gu, ' ')
+    .trim()
+    .normalize();
+  return name.length > 0 && name.length <= MAX_NAME_LENGTH ? name : undefined;
 }
 
 function parseSeconds(text: string): number | undefined {
@@ -26,7 +37,9 @@ function parseSeconds(text: string): number | undefined {
 }
 
 function parseDate(text: string): string | undefined {
-  return isoDate.safeParse(DATE_PATTERN.exec(text)?.slice(1).join('-')).data;
+  // A spreadsheet may take 20270131 for a number and reformat it.
+  const match = DATE_PATTERN.exec(String(parseWholeNumber(text) ?? text));
+  return isoDate.safeParse(match?.slice(1).join('-')).data;
 }
 
 function parseTimeZone(timeZone: string): string | undefined {
@@ -54,9 +67,8 @@ export function createReferenceFormat<Value>(
 
 export const ID: CellFormat<string> = { expected: 'an id', parse: (text) => text };
 export const NAME: CellFormat<string> = {
-  expected: 'a name of at most 200 characters',
-  parse: (text) =>
-    text.length <= 200 && !text.includes('\0') ? text.replace(/\s+/g, ' ').normalize() : undefined,
+  expected: `a name of at most ${MAX_NAME_LENGTH} characters`,
+  parse: parseName,
 };
 export const WHOLE_NUMBER: CellFormat<number> = {
   expected: 'a whole number',

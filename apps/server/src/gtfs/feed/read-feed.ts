@@ -1,5 +1,5 @@
 import type { LatLng } from '@shuttle/domain/geo';
-import { MAX_POINTS_PER_SHAPE } from '../limits';
+import { MAX_FREQUENCY_TRIPS, MAX_POINTS_PER_SHAPE } from '../limits';
 import {
   createReferenceFormat,
   ID,
@@ -114,6 +114,7 @@ function readTrips(files: FeedFiles, lines: Map<string, Line>, services: Map<str
 
 function attachFrequencies(files: FeedFiles, trips: Map<string, Trip>): void {
   const tripFormat = createReferenceFormat(trips, 'trips.txt');
+  let tripCount = 0;
 
   function addFrequency(row: Row): void {
     const startSeconds = row.readRequired('start_time', TIME);
@@ -122,6 +123,10 @@ function attachFrequencies(files: FeedFiles, trips: Map<string, Trip>): void {
     if (endSeconds <= startSeconds) throw row.createError('end_time must be after start_time.');
     if (headwaySeconds < 60)
       throw row.createError(`headway_secs is ${headwaySeconds}. Expected at least 60.`);
+    tripCount += Math.ceil((endSeconds - startSeconds) / headwaySeconds);
+    if (tripCount > MAX_FREQUENCY_TRIPS) {
+      throw row.createError(`the file exceeds the limit of ${MAX_FREQUENCY_TRIPS} trips.`);
+    }
     const trip = row.readRequired('trip_id', tripFormat);
     trip.frequencies.push({ startSeconds, endSeconds, headwaySeconds });
   }

@@ -94,7 +94,10 @@ export function planScheduleWithdrawal(schedule: StoredSchedule): SchedulePlan {
     isPinned: false,
   };
   // A withdrawn schedule that is active again was restored by the operator.
-  if (!row.active || row.key.isWithdrawn) return unchanged;
+  if (row.key.isWithdrawn) return unchanged;
+  // Its replacement on another route may now have the same departureKey.
+  if (!row.active)
+    return { ...unchanged, after: { ...row, key: { ...row.key, departureKey: '' } } };
   if (schedule.bookedDates.length === 0) {
     return {
       ...unchanged,

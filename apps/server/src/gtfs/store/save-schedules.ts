@@ -21,6 +21,15 @@ function toExceptionRecordset(rows: ExceptionRow[]) {
   return sql`jsonb_to_recordset(${JSON.stringify(rows)}) as planned (schedule_id uuid, date date, is_running boolean)`;
 }
 
+async function updateSchedules(db: Queryable, plans: SchedulePlan[]): Promise<void> {
+  await db.query(sql`
+    update schedule set
+      depart_time = planned.depart_time, weekdays = planned.weekdays,
+      active = planned.active, import_key = planned.import_key
+    from ${toScheduleRecordset(plans)} planned
+    where schedule.id = planned.id`);
+}
+
 /** Copies the operator's driver, van and dates to schedules that replace one on another route. */
 async function inheritOperatorEdits(db: Queryable, plans: SchedulePlan[]): Promise<void> {
   const pairs = plans.flatMap(({ after, predecessorId }) =>
@@ -49,6 +58,16 @@ async function inheritOperatorEdits(db: Queryable, plans: SchedulePlan[]): Promi
     from ${replacement}
     join schedule predecessor on predecessor.id = old_id
     where schedule.id = new_id`);
+  await db.query(sql`
+    update run set
+      driver_id = predecessor.driver_id,
+      vehicle_plate = predecessor.vehicle_plate,
+      vehicle_capacity = predecessor.vehicle_capacity
+    from ${replacement}
+    join run predecessor on predecessor.schedule_id = old_id
+    where (run.schedule_id, run.date, run.status) = (new_id, predecessor.date, 'scheduled')
+      and (run.driver_id, run.vehicle_plate, run.vehicle_capacity) is distinct from
+        (predecessor.driver_id, predecessor.vehicle_plate, predecessor.vehicle_capacity)`);
 }
 
 export async function saveSchedules(
@@ -56,6 +75,7 @@ export async function saveSchedules(
   plans: SchedulePlan[],
   onProgress: (message: string) => void,
 ): Promise<void> {
+  const updatedPlans = plans.filter(hasRowUpdate);
   const newPlans = plans.filter(({ before }) => !before);
   for (let start = 0; start < newPlans.length; start += INSERT_BATCH_SIZE) {
     const batch = newPlans.slice(start, start + INSERT_BATCH_SIZE);
@@ -74,16 +94,19 @@ export async function saveSchedules(
     select ${IMPORTED_EXCEPTION_ID}, schedule_id, date, is_running
     from ${toExceptionRecordset(plans.flatMap((plan) => plan.savedExceptions))}
     on conflict (schedule_id, date) do update set id = excluded.id, is_running = excluded.is_running`);
-  await db.query(sql`
-    update schedule set
-      depart_time = planned.depart_time, weekdays = planned.weekdays,
-      active = planned.active, import_key = planned.import_key
-    from ${toScheduleRecordset(plans.filter(hasRowUpdate))} planned
-    where schedule.id = planned.id`);
+  await updateSchedules(
+    db,
+    updatedPlans.filter(({ after }) => after.active),
+  );
   await db.query(sql`
     delete from schedule_exception stored
     using ${toExceptionRecordset(plans.flatMap((plan) => plan.deletedExceptions))}
     where (stored.schedule_id, stored.date) = (planned.schedule_id, planned.date)`);
 
+  // Deactivation deletes the runs whose drivers and vans are inherited, so it comes last.
   await inheritOperatorEdits(db, plans);
+  await updateSchedules(
+    db,
+    updatedPlans.filter(({ after }) => !after.active),
+  );
 }

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { InputError } from '../../cli/input-error';
-import type { Feed, Service, Trip } from '../feed/feed-types';
+import type { Feed, Line, Service, Trip } from '../feed/feed-types';
 import { hashValue } from '../hash-value';
 import { MAX_DEPARTURES, MAX_STOPS_PER_TRIP } from '../limits';
 import { createPatternBuilder } from './build-pattern';
@@ -35,11 +35,20 @@ function selectTrips({ lines, trips }: Feed, lineIds: string[]): Trip[] {
     .sort((a, b) => (a.id < b.id ? -1 : 1));
 }
 
-function explainInactiveService({ weekly }: Service, asOf: string): string {
-  const period = weekly
-    ? `runs from ${weekly.startDate} to ${weekly.endDate}`
-    : 'has no date to come';
-  return `the service is not in force on ${asOf} (it ${period})`;
+/** These may be typing errors: a holiday under a misspelt service_id has no effect. */
+function listUnusedRows({ lines, services, trips }: Feed): Omission[] {
+  const usedRows = new Set(trips.flatMap(({ line, service }) => [line, service]));
+  const listUnused = (kind: Omission['kind'], rows: (Line | Service)[]) =>
+    rows
+      .filter((row) => !usedRows.has(row))
+      .map(({ id }) => ({ kind, id, reason: 'not used by any trip' }));
+  return [...listUnused('route', lines), ...listUnused('service', services)];
+}
+
+function explainInactiveService({ weekly }: Service): string {
+  return weekly
+    ? `the service (${weekly.startDate} to ${weekly.endDate}) is not in force`
+    : 'the service has no date to come';
 }
 
 function findTripProblem({ isOnDemand, stopTimes }: Trip): string | undefined {
@@ -99,9 +108,11 @@ function addDepartures(
 }
 
 export function buildTimetable(feed: Feed, selection: Selection): Timetable {
+  const trips = selectTrips(feed, selection.lineIds);
+  const services = new Set(trips.map(({ service }) => service));
   const feedRange = getFeedRange(feed.services);
   const calendars = new Map(
-    feed.services.map((service) => [service, resolveService(service, feedRange, selection)]),
+    [...services].map((service) => [service, resolveService(service, feedRange, selection)]),
   );
   const buildPattern = createPatternBuilder();
   const departures = new Map<string, Departure>();
@@ -109,7 +120,7 @@ export function buildTimetable(feed: Feed, selection: Selection): Timetable {
   /** Returns the reason if `trip` is left out. */
   function addTrip(trip: Trip): string | undefined {
     const calendar = calendars.get(trip.service);
-    if (!calendar) return explainInactiveService(trip.service, selection.asOf);
+    if (!calendar) return explainInactiveService(trip.service);
     const tripProblem = findTripProblem(trip);
     if (tripProblem) return tripProblem;
     const pattern = buildPattern(trip);
@@ -119,10 +130,10 @@ export function buildTimetable(feed: Feed, selection: Selection): Timetable {
     return hasAddedRuns ? undefined : 'another trip has the same stops, times and days';
   }
 
-  const omissions: Omission[] = [];
-  for (const trip of selectTrips(feed, selection.lineIds)) {
+  const omissions = listUnusedRows(feed);
+  for (const trip of trips) {
     const reason = addTrip(trip);
-    if (reason) omissions.push({ tripId: trip.id, reason });
+    if (reason) omissions.push({ kind: 'trip', id: trip.id, reason });
   }
 
   // Importing an empty timetable would withdraw everything that the feed brought before.
@@ -132,7 +143,7 @@ export function buildTimetable(feed: Feed, selection: Selection): Timetable {
       MAX_LISTED_REASONS,
     );
     throw new InputError(
-      `No trip can be imported: ${reasons.join('; ') || 'the route has no trips'}. ` +
+      `No trip can be imported as of ${selection.asOf}: ${reasons.join('; ') || 'the route has no trips'}. ` +
         'To use the timetable of another date, give --as-of.',
     );
   }

@@ -24,6 +24,6 @@ export type Departure = {
   tripIdHash: string;
 };
 
-export type Omission = { tripId: string; reason: string };
+export type Omission = { kind: 'trip' | 'service' | 'route'; id: string; reason: string };
 
 export type Timetable = { departures: Departure[]; omissions: Omission[] };
