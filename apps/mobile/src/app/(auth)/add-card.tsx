@@ -1,0 +1,1 @@
+export { FirstCardScreen as default } from '../../features/payments/payment-setup-screen';

@@ -1,0 +1,1 @@
+export { DriverRunsScreen as default } from '../../../features/runs/driver-runs-screen';

@@ -1,0 +1,1 @@
+export { RunConsoleScreen as default } from '../../../../features/runs/run-console-screen';

@@ -1,0 +1,1 @@
+export { MoveTripScreen as default } from '../../../features/commute/move-trip-screen';

@@ -1,0 +1,1 @@
+export { PaymentSetupScreen as default } from '../../features/payments/payment-setup-screen';

@@ -1,0 +1,1 @@
+export { RouteRequestScreen as default } from '../../features/requests/route-request-screen';

@@ -1,0 +1,1 @@
+export { RouteSearchScreen as default } from '../../features/routes/route-search-screen';

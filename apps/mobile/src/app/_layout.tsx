@@ -1,0 +1,2 @@
+export { RootNavigator as default } from '../navigation/root-navigator';
+export { CrashScreen as ErrorBoundary } from '../navigation/crash-screen';

@@ -1,0 +1,3 @@
+export function formatCard(card: { brand: string; last4: string }): string {
+  return `${card.brand} •••• ${card.last4}`;
+}

@@ -1,0 +1,38 @@
+import { CameraView, useCameraPermissions } from 'expo-camera';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { EmptyState } from '../ui/empty-state';
+import { prepareQrDecoder } from './qr-decoder';
+import { SettingsLink } from './settings-link';
+
+prepareQrDecoder();
+
+/** Reports each QR code in view, many times a second. Loaded on demand. */
+export default function QrCamera({ onCode }: { onCode: (text: string) => void }) {
+  const [permission] = useCameraPermissions({ request: true });
+  const [hasFailed, setHasFailed] = useState(false);
+  if (!permission) return null;
+
+  if (!permission.granted || hasFailed) {
+    return (
+      <EmptyState
+        icon="scan"
+        title="The camera is not available"
+        detail="Allow it in settings, or close this and tick riders on the list."
+      >
+        <SettingsLink />
+      </EmptyState>
+    );
+  }
+  return (
+    <CameraView
+      style={styles.camera}
+      facing="back"
+      barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
+      onBarcodeScanned={({ data }) => onCode(data)}
+      onMountError={() => setHasFailed(true)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ camera: { flex: 1 } });

@@ -1,0 +1,75 @@
+import storedFormat1 from './stored-format-1.json';
+
+export const [STORED_TRIP] = Object.values(storedFormat1.rider).at(-1).value.data;
+export const STORED_MANIFEST = Object.values(storedFormat1.driver).at(-1).value.data;
+
+/** Puts a section of what storage format 1 saves on the device. That file is never edited. */
+export function installStoredData(sectionName) {
+  for (const [key, entry] of Object.entries(storedFormat1[sectionName])) {
+    device.storage.set(key, JSON.stringify(entry));
+  }
+  device.keychain.set('session-token', 'token');
+}
+
+/** Replaces fetch. `getResponse(path, body)` returns `{ status, body }`, or throws for no signal. */
+export function connectServer(getResponse) {
+  const requests = [];
+  global.fetch = async (url, init) => {
+    const request = { path: new URL(url).pathname, body: init.body && JSON.parse(init.body) };
+    const { status = 200, body } = getResponse(request.path, request.body);
+    requests.push(request);
+    return {
+      status,
+      headers: new Map([['x-server-time', String(Date.now())]]),
+      text: async () => JSON.stringify(body),
+    };
+  };
+  return requests;
+}
+
+export function disconnectServer() {
+  connectServer(() => {
+    throw new Error('fetch failed: The Internet connection appears to be offline.');
+  });
+}
+
+/** Loads the entry file in a new module registry and renders nothing, as a headless start does. */
+export function launchHeadless() {
+  jest.resetModules();
+  require('../src/register-app').registerApp({ apiUrl: 'https://shuttle.test' });
+  return {
+    ...require('../src/api/session'),
+    ...require('../src/features/runs/driver-actions'),
+    ...require('../src/features/runs/send-queues'),
+  };
+}
+
+class UnreachableSocket {
+  addEventListener() {}
+  removeEventListener() {}
+  close() {}
+}
+
+/** Starts the whole app as the phone would, and returns Testing Library for it. */
+export function launchApp() {
+  jest.resetModules();
+  global.WebSocket = UnreachableSocket;
+  const registerComponent = jest.spyOn(require('react-native').AppRegistry, 'registerComponent');
+  require('../src/register-app').registerApp({ apiUrl: 'https://shuttle.test' });
+
+  const [, getRootComponent] = registerComponent.mock.calls.find(([name]) => name === 'main');
+  const library = require('@testing-library/react-native/pure');
+  library.configure({ asyncUtilTimeout: 30_000 });
+  library.render(require('react').createElement(getRootComponent()));
+  device.unmountApp = library.cleanup;
+  return library;
+}
+
+/** Delivers fixes to the background task, each this many seconds from now. */
+export function reportLocations(...offsetsSeconds) {
+  const locations = offsetsSeconds.map((seconds) => ({
+    timestamp: Date.now() + seconds * 1000,
+    coords: { latitude: -30.1, longitude: -51.2, heading: -1 },
+  }));
+  return device.locationTask({ data: { locations }, error: null });
+}
