@@ -3,6 +3,7 @@ import { execa } from 'execa';
 import type { Addresses } from './addresses';
 
 const APP_DIRECTORY = fileURLToPath(new URL('../app', import.meta.url));
+const STOP_TIMEOUT_MS = 2000;
 
 /** Starts the Expo dev server for dev/app. Only its errors and warnings reach the terminal. */
 export function startExpoServer({ apiPort, appPort, lanHosts }: Addresses) {
@@ -20,28 +21,14 @@ export function startExpoServer({ apiPort, appPort, lanHosts }: Addresses) {
       CI: undefined,
     },
     stdio: ['ignore', 'ignore', 'inherit'],
-    // Its own process group, so that one signal also reaches Metro's workers.
-    detached: true,
+    forceKillAfterDelay: STOP_TIMEOUT_MS,
     reject: false,
   });
-
-  function killProcessGroup(): void {
-    process.off('exit', killProcessGroup);
-    if (subprocess.pid === undefined) return;
-    try {
-      process.kill(-subprocess.pid, 'SIGKILL');
-    } catch {
-      // The group has already exited, or the platform has no process groups.
-      subprocess.kill('SIGKILL');
-    }
-  }
-  process.on('exit', killProcessGroup);
-
   let isStopping = false;
 
   async function stop(): Promise<void> {
     isStopping = true;
-    killProcessGroup();
+    subprocess.kill();
     await subprocess;
   }
 
