@@ -36,7 +36,7 @@ function createRuleOptions(): Option[] {
       .argParser(createNumberParser('number', 50, 5000))
       .default(DEFAULT_RULES.maxPickupWalkMeters),
     new Option('--max-dropoff-walk-meters <meters>', 'longest walk from the drop-off')
-      .argParser(createNumberParser('number', 10, 5000))
+      .argParser(createNumberParser('number', 50, 5000))
       .default(DEFAULT_RULES.maxDropoffWalkMeters),
     new Option('--max-detour-ratio <ratio>', 'longest ride, as a multiple of the direct distance')
       .argParser(createNumberParser('number', 1, 5))

@@ -13,7 +13,7 @@ const rulesArbitrary = fc.oneof(
     seats: fc.integer({ min: 3, max: 8 }),
     maxStops: fc.integer({ min: 2, max: 10 }),
     maxPickupWalkMeters: fc.integer({ min: 50, max: 1500 }),
-    maxDropoffWalkMeters: fc.integer({ min: 10, max: 800 }),
+    maxDropoffWalkMeters: fc.integer({ min: 50, max: 800 }),
     maxDetourRatio: fc.constantFrom(1, 1.05, 1.2, 2),
     arrivalWindowMinutes: fc.integer({ min: 4, max: 40 }),
     roadFactor: fc.constantFrom(1, 1.3, 1.8),

@@ -66,10 +66,10 @@ test('gives a repeated request one seat that lists every id', () => {
   expect(riders).toMatchObject([{ requestIds: ['request-0', 'request-1'] }]);
 });
 
-test("keeps a single rider's stop near their home but not at it", () => {
+test("keeps a single rider's stops about 100 m from both addresses", () => {
   const [{ stops }] = getProposals(createRequests(1), 1, { minRiders: 1 });
-  expect(getDistanceMeters(HOME, stops[0])).toBeGreaterThan(100);
-  expect(getDistanceMeters(HOME, stops[0])).toBeLessThan(200);
+  expect(getDistanceMeters(HOME, stops[0])).toBeCloseTo(100, -1);
+  expect(getDistanceMeters(OFFICE, stops[1])).toBeCloseTo(100, -1);
 });
 
 test('seats nobody who already lives at their destination', () => {

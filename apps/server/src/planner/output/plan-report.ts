@@ -103,7 +103,7 @@ export const ESTIMATE_WARNING =
 
 export function explainRanking({ rules, rateCentsPerKm }: PlanReport): string[] {
   return [
-    `Km is the straight line × ${rules.roadFactor}. The walk is from home to the pickup.`,
+    `Km is the straight line × ${rules.roadFactor}. The walk is to the pickup.`,
     `Revenue is at ${rateCentsPerKm} cents per km, if every rider books every day they asked for.`,
   ];
 }

@@ -10,6 +10,7 @@ const PADDING = 64;
 const MIN_METERS_PER_PIXEL = 2;
 const MAX_SCALE_BAR_PIXELS = 140;
 const MARKER_RADIUS = 10;
+const LABEL_OFFSET = 20;
 const LABEL_CHARACTER_WIDTH = 8;
 const LABEL_DIRECTIONS = [
   { x: 1, y: 0 },
@@ -73,17 +74,29 @@ function getClearance(pixel: Pixel, obstacles: Pixel[]): number {
   return Math.min(...obstacles.map(({ x, y }) => Math.hypot(x - pixel.x, y - pixel.y)));
 }
 
-/** Puts each label on the side of its marker that is farthest from other markers and labels. */
+/** Points on the route line on both sides of a marker, at the distance of its label. */
+function sampleAdjacentLegs(markers: Pixel[], index: number): Pixel[] {
+  const { x, y } = markers[index]!;
+  return markers
+    .filter((_, otherIndex) => Math.abs(otherIndex - index) === 1)
+    .map((adjacent) => Math.atan2(adjacent.y - y, adjacent.x - x))
+    .map((angle) => ({
+      x: x + LABEL_OFFSET * Math.cos(angle),
+      y: y + LABEL_OFFSET * Math.sin(angle),
+    }));
+}
+
+/** Puts each label on the side of its marker that is farthest from markers, labels and the line. */
 function renderCountLabels(stops: MapStop[], markers: Pixel[]): string[] {
   const occupied = [...markers];
   return stops.map((stop, index) => {
     const marker = markers[index]!;
     const label = formatRiderCounts(stop);
     const xOffset = MARKER_RADIUS + ((label.length + 1) * LABEL_CHARACTER_WIDTH) / 2;
-    const obstacles = occupied.toSpliced(index, 1);
+    const obstacles = [...occupied.toSpliced(index, 1), ...sampleAdjacentLegs(markers, index)];
     const position = LABEL_DIRECTIONS.map(({ x, y }) => ({
       x: marker.x + x * xOffset,
-      y: marker.y + y * 2 * MARKER_RADIUS,
+      y: marker.y + y * LABEL_OFFSET,
     })).sort((a, b) => getClearance(b, obstacles) - getClearance(a, obstacles))[0]!;
     occupied.push(position);
     return `<text class="count" x="${position.x}" y="${position.y}">${label}</text>`;

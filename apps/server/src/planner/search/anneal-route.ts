@@ -6,6 +6,8 @@ import { scoreRoute } from './score-route';
 import type { Route, SearchContext } from './search-types';
 
 const ITERATION_COUNT = 150;
+/** Ends the search early where demand is dense, which is where iterations cost the most. */
+const MAX_FULL_CANDIDATE_COUNT = 30;
 const MAX_REMOVED_STOP_COUNT = 3;
 const TEMPERATURE = 0.4;
 
@@ -37,6 +39,7 @@ function insertStops(initialRoute: Route, pool: JourneyPool, context: SearchCont
 export function annealRoute(initialRoute: Route, pool: JourneyPool, context: SearchContext): Route {
   let current = insertStops(initialRoute, pool, context);
   let best = current;
+  let fullCandidateCount = 0;
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
     const candidate = insertStops(removeRandomStops(current, context), pool, context);
     const temperature = TEMPERATURE * (1 - iteration / ITERATION_COUNT / 2);
@@ -46,6 +49,8 @@ export function annealRoute(initialRoute: Route, pool: JourneyPool, context: Sea
     if (riderGain > 0 || (riderGain === 0 && scoreRoute(candidate) > scoreRoute(best))) {
       best = candidate;
     }
+    if (candidate.rides.length === context.rules.seats) fullCandidateCount++;
+    if (fullCandidateCount === MAX_FULL_CANDIDATE_COUNT) break;
   }
   return best;
 }

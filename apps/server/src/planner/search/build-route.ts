@@ -4,7 +4,7 @@ import {
   getOffsetMinutes,
   type PlanRules,
 } from '../plan-rules';
-import { isPickupWalkAllowed, type JourneyPool } from './journey-pool';
+import { isWalkAllowed, type JourneyPool } from './journey-pool';
 import { getArcMeters, getChordMeters } from './point';
 import type { Journey, Ride, Route, Stop } from './search-types';
 
@@ -36,7 +36,7 @@ function findRides(route: Route, rules: PlanRules): Ride[] {
       let nearestMeters = Infinity;
       for (const pickup of pickups) {
         const walkMeters = getChordMeters(journey.origin, pickup.point);
-        if (isPickupWalkAllowed(walkMeters, rules) && walkMeters < nearestMeters) {
+        if (isWalkAllowed(walkMeters, rules.maxPickupWalkMeters) && walkMeters < nearestMeters) {
           nearest = pickup;
           nearestMeters = walkMeters;
         }

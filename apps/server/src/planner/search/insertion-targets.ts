@@ -29,6 +29,8 @@ export type Target = {
 };
 
 const MAX_TARGET_COUNT = 200;
+/** Allows for the shift in the schedule that a new stop causes. */
+const SCHEDULE_TOLERANCE_MINUTES = 3;
 
 export function findGaps({ stops, metersFromStart, rides }: Route): Gap[] {
   const gaps: Gap[] = [];
@@ -76,7 +78,8 @@ export function findTargets(route: Route, gaps: Gap[], { rules, random }: Search
   function isNearSchedule(journey: Journey, offset: number) {
     const latestDeparture = journey.arriveByMinutes - offset;
     return (
-      latestDeparture >= earliest - 2 && latestDeparture - rules.arrivalWindowMinutes <= latest + 4
+      latestDeparture >= earliest - SCHEDULE_TOLERANCE_MINUTES &&
+      latestDeparture - rules.arrivalWindowMinutes <= latest + SCHEDULE_TOLERANCE_MINUTES
     );
   }
 

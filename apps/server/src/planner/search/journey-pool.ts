@@ -6,21 +6,14 @@ import type { Journey, Stop } from './search-types';
 /** The journeys that one route may seat, indexed by both ends. */
 export type JourneyPool = { createStop(point: Point): Stop };
 
-/** A pickup closer than this to its rider's origin would disclose the address. */
-const MIN_PICKUP_WALK_METERS = 20;
+/** A closer stop would disclose an address, and either end of a journey may be a home. */
+const MIN_WALK_METERS = 20;
 /** Covers the difference between chord and arc, and other roundings of the Earth's radius. */
 const WALK_MARGIN_METERS = 0.1;
 const INDEX_NODE_SIZE = 16;
 
-export function isPickupWalkAllowed(walkMeters: number, rules: PlanRules): boolean {
-  return (
-    walkMeters <= rules.maxPickupWalkMeters - WALK_MARGIN_METERS &&
-    walkMeters >= MIN_PICKUP_WALK_METERS
-  );
-}
-
-function isDropoffWalkAllowed(walkMeters: number, rules: PlanRules): boolean {
-  return walkMeters <= rules.maxDropoffWalkMeters - WALK_MARGIN_METERS;
+export function isWalkAllowed(walkMeters: number, maxWalkMeters: number): boolean {
+  return walkMeters <= maxWalkMeters - WALK_MARGIN_METERS && walkMeters >= MIN_WALK_METERS;
 }
 
 /** The index is two-dimensional, so a query returns a superset of the points within the radius. */
@@ -46,12 +39,12 @@ export function createJourneyPool(journeys: Journey[], rules: PlanRules): Journe
     for (const index of findOrigins(point, rules.maxPickupWalkMeters)) {
       const journey = journeys[index]!;
       const walkMeters = getChordMeters(point, journey.origin);
-      if (isPickupWalkAllowed(walkMeters, rules)) stop.pickups.push(journey);
+      if (isWalkAllowed(walkMeters, rules.maxPickupWalkMeters)) stop.pickups.push(journey);
     }
     for (const index of findDestinations(point, rules.maxDropoffWalkMeters)) {
       const journey = journeys[index]!;
       const walkMeters = getChordMeters(point, journey.destination);
-      if (isDropoffWalkAllowed(walkMeters, rules)) stop.dropoffs.push(journey);
+      if (isWalkAllowed(walkMeters, rules.maxDropoffWalkMeters)) stop.dropoffs.push(journey);
     }
     return stop;
   }

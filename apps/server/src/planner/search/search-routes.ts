@@ -22,9 +22,11 @@ function createRoute(available: Journey[], context: SearchContext): Route {
   // Squaring favours the start of `available`, where the density is highest.
   const seed = available[Math.floor(random() ** 2 * available.length)]!;
   const pool = createJourneyPool(selectCandidates(available, [seed], context), rules);
-  const pickup = pool.createStop(jitterPoint(seed.origin, rules.maxPickupWalkMeters / 2, random));
-  const dropoff = pool.createStop(seed.destination);
-  return annealRoute(buildRoute([pickup, dropoff], rules), pool, context);
+  const stops = [
+    pool.createStop(jitterPoint(seed.origin, rules.maxPickupWalkMeters / 2, random)),
+    pool.createStop(jitterPoint(seed.destination, rules.maxDropoffWalkMeters / 2, random)),
+  ];
+  return annealRoute(buildRoute(stops, rules), pool, context);
 }
 
 function improveRoute(route: Route, available: Journey[], context: SearchContext): Route {

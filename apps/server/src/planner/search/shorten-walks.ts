@@ -13,14 +13,14 @@ import type { Route, SearchContext } from './search-types';
 
 const ITERATIONS_PER_STOP = 120;
 /** Above zero, so that a stop for one rider does not converge on their address. */
-const PREFERRED_PICKUP_WALK_METERS = 150;
+const PREFERRED_WALK_METERS = 100;
 
 /** Squares the walks, so that the longest ones are shortened first. */
 function getWalkCost({ rides, stops }: Route): number {
   let cost = 0;
   for (const ride of rides) {
-    cost += (getPickupWalkMeters(ride, stops) - PREFERRED_PICKUP_WALK_METERS) ** 2;
-    cost += getDropoffWalkMeters(ride, stops) ** 2;
+    cost += (getPickupWalkMeters(ride, stops) - PREFERRED_WALK_METERS) ** 2;
+    cost += (getDropoffWalkMeters(ride, stops) - PREFERRED_WALK_METERS) ** 2;
   }
   return cost;
 }

@@ -36,7 +36,8 @@ function checkRider(
   return listFailures(rider.id, {
     stopOrder: rider.pickup < rider.dropoff,
     pickupWalk: getDistanceMeters(request.origin, pickup) <= rules.maxPickupWalkMeters,
-    homeClearance: getDistanceMeters(request.origin, pickup) >= 20,
+    originClearance: getDistanceMeters(request.origin, pickup) >= 20,
+    destinationClearance: getDistanceMeters(dropoff, request.destination) >= 20,
     dropoffWalk: getDistanceMeters(dropoff, request.destination) <= rules.maxDropoffWalkMeters,
     detour: rideMeters <= rules.maxDetourRatio * getDistanceMeters(pickup, dropoff),
     earliestArrival: arrivalMinutes >= request.arriveByMinutes - rules.arrivalWindowMinutes,
