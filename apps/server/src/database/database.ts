@@ -1,6 +1,11 @@
 import pg from 'pg';
 import sql, { type Sql } from 'sql-template-tag';
-import { DatabaseUnavailableError, hasSqlState, isConnectionError } from './errors';
+import {
+  DatabaseUnavailableError,
+  isConnectionError,
+  isDeadlock,
+  isStaleSchemaError,
+} from './errors';
 
 export { sql };
 
@@ -11,7 +16,7 @@ export type Queryable = {
 };
 
 export type Database = Queryable & {
-  /** Runs `work` again after a deadlock, so `work` must have no effect outside the database. */
+  /** Runs `work` again after a deadlock or a migration, so it must have no effect outside the database. */
   transaction: <Result>(work: (transaction: Queryable) => Promise<Result>) => Promise<Result>;
   close: () => Promise<void>;
 };
@@ -23,9 +28,13 @@ export type DatabaseOptions = {
   prepareConnection?: (client: pg.ClientBase) => Promise<unknown>;
 };
 
-const DEADLOCK_DETECTED = '40P01';
 const MAX_DEADLOCK_RETRIES = 4;
 export const CONNECTION_TIMEOUT_MS = 10_000;
+
+// Not start-up options, which `?options=` in the URL would replace. Without lock_timeout, a
+// transaction left open in a console would hold the waiting connections forever.
+const SESSION_SETTINGS = `
+  set time zone 'UTC'; set datestyle = 'ISO'; set jit = off; set lock_timeout = '10s'`;
 
 const { builtins } = pg.types;
 export const columnTypes = new pg.TypeOverrides();
@@ -80,10 +89,11 @@ export function createDatabase({
     connectionString: url,
     max: poolSize,
     types: columnTypes,
-    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+    onConnect: (client) => client.query(SESSION_SETTINGS),
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: 10 * 60_000,
     keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
@@ -109,8 +119,12 @@ export function createDatabase({
         client.release();
         return result;
       } catch (error) {
-        client.release(error instanceof DatabaseUnavailableError);
-        const canRetry = hasSqlState(error, DEADLOCK_DETECTED) && retryCount < MAX_DEADLOCK_RETRIES;
+        const isStale = isStaleSchemaError(error);
+        client.release(isStale || error instanceof DatabaseUnavailableError);
+        // Every connection in the pool may be stale, and each retry discards one.
+        const canRetry = isStale
+          ? retryCount < poolSize
+          : isDeadlock(error) && retryCount < MAX_DEADLOCK_RETRIES;
         if (!canRetry) throw error;
       }
     }

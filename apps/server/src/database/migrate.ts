@@ -1,11 +1,14 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type pg from 'pg';
 import Postgrator from 'postgrator';
 import { InputError } from '../cli/input-error';
 import { SERVER_DIRECTORY } from '../paths';
 import { runWithConnection } from './connect';
+import { isDeadlock, isLockTimeout } from './errors';
+import { readCustomGrants, refuseDependentObjects, restoreCustomGrants } from './operator-objects';
 import { ROUTINE_FILES } from './routine-files';
 
 type MigrationOptions = {
@@ -13,65 +16,99 @@ type MigrationOptions = {
   currency?: string;
   /** Reapplying routines locks every table briefly, which a restarting server avoids. */
   skipUnchangedRoutines?: boolean;
+  /** Requests queue behind a migration that waits for a lock, so it backs off after this long. */
+  lockTimeoutMs?: number;
 };
 
 type Deployment = { time_zone: string; currency: string };
 
-/** Dropping the routine schemas cascades, and would silently take an operator's own views along. */
-async function refuseDependentViews(client: pg.Client): Promise<void> {
-  const { rows } = await client.query<{ name: string }>(`
-    select distinct view_schema || '.' || view_name as name
-    from information_schema.view_table_usage
-    where table_schema in ('app', 'ops') and view_schema not in ('app', 'ops')`);
-  if (rows.length > 0) {
-    const names = rows.map((row) => row.name).join(', ');
+const DEFAULT_LOCK_TIMEOUT_MS = 3000;
+const MAX_ATTEMPTS = 10;
+
+function readRoutines(): Promise<string[]> {
+  return Promise.all(
+    ROUTINE_FILES.map((file) => readFile(path.join(SERVER_DIRECTORY, 'src', file), 'utf8')),
+  );
+}
+
+async function migrateTables(postgrator: Postgrator): Promise<void> {
+  try {
+    await postgrator.migrate();
+  } catch (error) {
+    const { message } = error as Error;
+    if (!message.startsWith('MD5 checksum failed')) throw error;
     throw new InputError(
-      `Migration recreates the app and ops schemas, which these views use: ${names}. ` +
-        'Drop them, migrate, and create them again.',
+      `${message}: the file changed after it was applied. ` +
+        'Restore it and add a new migration, or start from an empty database.',
     );
   }
 }
 
+async function upgradeSchema(client: pg.Client, options: MigrationOptions): Promise<void> {
+  const postgrator = new Postgrator({
+    driver: 'pg',
+    migrationPattern: path.join(SERVER_DIRECTORY, 'migrations', '*.sql'),
+    schemaTable: 'schema_version',
+    newline: 'LF',
+    execQuery: (query) => client.query(query),
+  });
+  const serverVersion = await postgrator.getMaxVersion();
+  const databaseVersion = await postgrator.getDatabaseVersion();
+  if (databaseVersion > serverVersion) {
+    throw new InputError(
+      `The database has schema version ${databaseVersion}, and this release knows only ${serverVersion}. ` +
+        'Run the newer release, or restore a backup from before the upgrade.',
+    );
+  }
+
+  const routines = await readRoutines();
+  const label = `Internal routines, version ${serverVersion}-${hash('sha256', routines.join(''))}`;
+  const { rowCount: isCurrent } = await client.query(
+    `select where obj_description(to_regnamespace('app'), 'pg_namespace') = $1`,
+    [label],
+  );
+  if (isCurrent && options.skipUnchangedRoutines) return;
+
+  await refuseDependentObjects(client);
+  const customGrants = await readCustomGrants(client);
+  await client.query('drop schema if exists app, ops cascade');
+  await migrateTables(postgrator);
+  await client.query(`
+    create schema app;
+    comment on schema app is ${client.escapeLiteral(label)};
+    create schema ops;
+    comment on schema ops is 'Functions and views for the operator.'`);
+  for (const routine of routines) await client.query(routine);
+  await restoreCustomGrants(client, customGrants);
+}
+
 /** Applies pending table migrations and reapplies the routines, in one transaction under a lock. */
 export async function migrate(url: string, options: MigrationOptions = {}): Promise<Deployment> {
-  const routines = await Promise.all(
-    ROUTINE_FILES.map((file) => readFile(path.join(SERVER_DIRECTORY, 'src', file), 'utf8')),
-  );
+  const { timeZone, currency, lockTimeoutMs = DEFAULT_LOCK_TIMEOUT_MS } = options;
 
-  return runWithConnection(url, async (client) => {
-    const postgrator = new Postgrator({
-      driver: 'pg',
-      migrationPattern: path.join(SERVER_DIRECTORY, 'migrations', '*.sql'),
-      schemaTable: 'schema_version',
-      newline: 'LF',
-      execQuery: (query) => client.query(query),
-    });
-    const digest = createHash('sha256').update(routines.join('')).digest('hex');
-    const version = `Internal routines, version ${await postgrator.getMaxVersion()}-${digest}`;
-
+  async function runTransaction(client: pg.Client): Promise<Deployment> {
     await client.query(`begin; select pg_advisory_xact_lock(hashtext('migrate'))`);
-    const { rowCount: isCurrent } = await client.query(
-      `select where obj_description(to_regnamespace('app'), 'pg_namespace') = $1`,
-      [version],
-    );
-    if (!isCurrent || !options.skipUnchangedRoutines) {
-      await refuseDependentViews(client);
-      await client.query('drop schema if exists app, ops cascade');
-      await postgrator.migrate();
-      await client.query(`
-        create schema app;
-        comment on schema app is ${client.escapeLiteral(version)};
-        create schema ops;
-        comment on schema ops is 'Functions and views for the operator.'`);
-      for (const routine of routines) await client.query(routine);
-    }
-
+    await client.query(`select set_config('lock_timeout', $1, true)`, [lockTimeoutMs]);
+    await upgradeSchema(client, options);
     const { rows } = await client.query<Deployment>(
       `update setting set time_zone = coalesce($1, time_zone), currency = coalesce($2, currency)
        returning time_zone, currency`,
-      [options.timeZone, options.currency],
+      [timeZone, currency],
     );
     await client.query('commit');
     return rows[0] as Deployment;
-  });
+  }
+
+  for (let attemptCount = 0; attemptCount < MAX_ATTEMPTS; attemptCount++) {
+    try {
+      return await runWithConnection(url, runTransaction);
+    } catch (error) {
+      if (!isDeadlock(error) && !isLockTimeout(error)) throw error;
+      await sleep(lockTimeoutMs);
+    }
+  }
+  throw new InputError(
+    'Migration could not lock the tables, and changed nothing. ' +
+      'End open transactions (see pg_stat_activity) or wait for the backup, and try again.',
+  );
 }
