@@ -1,3 +1,4 @@
+import { maxHeaderSize } from 'node:http';
 import cors from '@fastify/cors';
 import { SERVER_TIME_HEADER } from '@shuttle/domain/contract/endpoint';
 import { fastify, type FastifyInstance } from 'fastify';
@@ -5,7 +6,8 @@ import { accountRoutes } from './accounts/routes';
 import { createTokenCodec } from './accounts/tokens';
 import { bookingRoutes } from './bookings/routes';
 import { commuteRoutes } from './commute/routes';
-import { registerErrorHandler } from './http/errors';
+import { registerConnectionDrain } from './http/drain';
+import { registerErrorHandler, sendInvalidUrlError } from './http/errors';
 import { registerHealthChecks } from './http/health';
 import { createMetrics, registerMetrics } from './http/metrics';
 import { registerOpenApi } from './http/openapi';
@@ -49,6 +51,11 @@ export async function buildApp(dependencies: Dependencies) {
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 30_000,
     trustProxy: settings.TRUSTED_PROXIES,
+    // The database stays open until the last response, so a late request can still be served.
+    return503OnClosing: false,
+    // The endpoint's schema then refuses a long parameter, and names it.
+    routerOptions: { maxParamLength: maxHeaderSize },
+    frameworkErrors: (_error, _request, reply) => sendInvalidUrlError(reply),
   });
   app.addHook('onSend', (_request, reply, _payload, done) => {
     reply.header(SERVER_TIME_HEADER, clock()).header('x-content-type-options', 'nosniff');
@@ -63,6 +70,7 @@ export async function buildApp(dependencies: Dependencies) {
     });
   }
 
+  registerConnectionDrain(app);
   registerErrorHandler(app, services);
   registerMetrics(app, services, metrics);
   await registerOpenApi(app);

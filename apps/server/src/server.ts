@@ -17,6 +17,16 @@ type ServerOptions = Pick<DatabaseOptions, 'prepareConnection'> & {
   logger?: Logger;
 };
 
+function explainListenError(error: NodeJS.ErrnoException, { HOST, PORT }: Settings): Error {
+  if (error.code === 'EADDRINUSE') {
+    return new InputError(`Port ${PORT} is in use. Stop the program that uses it, or set PORT.`);
+  }
+  if (error.syscall === 'listen' || error.syscall === 'getaddrinfo') {
+    return new InputError(`Cannot listen on HOST=${HOST} and PORT=${PORT} (${error.code}).`);
+  }
+  return error;
+}
+
 /** Migrates the database, builds the real parts and listens. The caller starts the job sweeps. */
 export async function startServer({
   settings,
@@ -52,9 +62,6 @@ export async function startServer({
     return { url, db, jobs, logger, stop };
   } catch (error) {
     await stop();
-    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
-    throw new InputError(
-      `Port ${settings.PORT} is in use. Stop the program that uses it, or set PORT.`,
-    );
+    throw explainListenError(error as NodeJS.ErrnoException, settings);
   }
 }

@@ -1,7 +1,13 @@
 import { ApiError } from '@shuttle/domain/contract/errors';
-import type { FastifyError, FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
 import type { Logger } from 'pino';
-import { DatabaseUnavailableError, hasSqlState, isRefusal } from '../database/errors';
+import {
+  DatabaseUnavailableError,
+  hasSqlState,
+  isDeadlock,
+  isLockTimeout,
+  isRefusal,
+} from '../database/errors';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 
@@ -30,7 +36,7 @@ export function toApiError(error: unknown, logger: Logger): ApiError {
   if (hasSqlState(error, FOREIGN_KEY_VIOLATION)) {
     return new ApiError(409, 'conflict', 'Something changed while we were saving. Try again.');
   }
-  if (error instanceof DatabaseUnavailableError) {
+  if (error instanceof DatabaseUnavailableError || isLockTimeout(error) || isDeadlock(error)) {
     logger.warn({ err: error }, 'database unavailable');
     return new ApiError(503, 'unavailable', 'The service is busy. Try again in a moment.');
   }
@@ -50,6 +56,11 @@ export function toApiError(error: unknown, logger: Logger): ApiError {
 
   logger.error({ err: error }, 'unexpected error');
   return new ApiError(500, 'internal', 'Something went wrong on our side. Try again.');
+}
+
+/** Answers a URL that the router cannot decode, which reaches no hook or error handler. */
+export function sendInvalidUrlError(reply: FastifyReply): void {
+  reply.code(400).send({ code: 'invalid_input', message: 'url: Expected percent-encoded UTF-8.' });
 }
 
 export function registerErrorHandler(app: FastifyInstance, { logger }: { logger: Logger }): void {

@@ -42,6 +42,7 @@ export const MAX_USER_REQUESTS_PER_MINUTE = 1200;
 const MAX_PUBLIC_REQUESTS_PER_MINUTE = 60_000;
 
 export function registerRoutes(app: FastifyInstance, services: Services, routes: Route[]): void {
+  const limitSession = createRequestLimiter(MAX_USER_REQUESTS_PER_MINUTE);
   const limitUser = createRequestLimiter(MAX_USER_REQUESTS_PER_MINUTE);
   const limitNetwork = createRequestLimiter(MAX_PUBLIC_REQUESTS_PER_MINUTE);
 
@@ -50,8 +51,10 @@ export function registerRoutes(app: FastifyInstance, services: Services, routes:
 
     const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
     const claims = services.tokens.verify(token);
-    await limitUser(claims.sub);
+    // The session is counted first, so that a revoked token cannot use up its owner's allowance.
+    await limitSession(claims.sid);
     request.user = await authenticate(services.db, claims);
+    await limitUser(claims.sub);
     if (access !== 'user' && access !== request.user.role) {
       throw new ApiError(403, 'wrong_role', `Only a ${access} can do this.`);
     }
@@ -63,7 +66,10 @@ export function registerRoutes(app: FastifyInstance, services: Services, routes:
       method: endpoint.method,
       url: endpoint.path,
       schema: describeEndpoint(endpoint),
-      onRequest: (request) => authorize(request, endpoint),
+      onRequest: async (request, reply) => {
+        reply.header('cache-control', 'no-store');
+        await authorize(request, endpoint);
+      },
       handler: async (request, reply) => {
         const { params, query, body, user } = request;
         const getNetwork = () => getNetworkKey(request.ip);
@@ -76,7 +82,6 @@ export function registerRoutes(app: FastifyInstance, services: Services, routes:
           getNetwork,
         } as never);
 
-        reply.header('cache-control', 'no-store');
         if (!endpoint.response) return reply.code(204).send();
         reply.type(`${endpoint.contentType ?? 'application/json'}; charset=utf-8`);
         return result instanceof SerializedJson ? result.bytes : result;

@@ -21,6 +21,8 @@ import {
 import type { SetMap } from './set-map';
 
 export const MAX_SOCKETS_PER_USER = 10;
+/** Large, because a whole office behind one address reconnects at once after a restart. */
+export const MAX_UNAUTHENTICATED_SOCKETS_PER_NETWORK = 1000;
 export const MAX_MESSAGES_PER_MINUTE = 120;
 const MAX_BUFFERED_BYTES = 64 * 1024;
 const IDLE_TIMEOUT_MS = 9 * HEARTBEAT_INTERVAL_MS;
@@ -29,7 +31,11 @@ const AUTHENTICATION_TIMEOUT_MS = 10_000;
 /** Changes that can grant or end the right to watch a van. */
 const ACCESS_TOPICS: Topic[] = ['bookings', 'runs', 'tracking'];
 
-export type ConnectionIndex = { byUserId: SetMap<Connection>; byRunId: SetMap<Connection> };
+export type ConnectionIndex = {
+  byUserId: SetMap<Connection>;
+  byRunId: SetMap<Connection>;
+  unauthenticatedByNetwork: SetMap<Connection>;
+};
 
 function parseMessage(text: string): ClientMessage {
   let json: unknown;
@@ -56,6 +62,7 @@ export class Connection {
   private readonly socket: WebSocket;
   private readonly services: Services;
   private readonly index: ConnectionIndex;
+  private readonly network: string;
   private claims: Claims | null = null;
   private runId: string | null = null;
   private grant: TrackingGrant | null = null;
@@ -64,10 +71,11 @@ export class Connection {
   private rateWindowEndMs = 0;
   private messageCount = 0;
 
-  constructor(socket: WebSocket, services: Services, index: ConnectionIndex) {
+  constructor(socket: WebSocket, services: Services, index: ConnectionIndex, network: string) {
     this.socket = socket;
     this.services = services;
     this.index = index;
+    this.network = network;
   }
 
   enforceRateLimit(): void {
@@ -115,7 +123,17 @@ export class Connection {
     this.socket.close(SOCKET_CLOSE_CODES.restarting);
   }
 
+  addToIndex(): void {
+    const { unauthenticatedByNetwork } = this.index;
+    if (unauthenticatedByNetwork.get(this.network).size < MAX_UNAUTHENTICATED_SOCKETS_PER_NETWORK) {
+      unauthenticatedByNetwork.add(this.network, this);
+    } else {
+      this.socket.close(SOCKET_CLOSE_CODES.limitExceeded, 'Too many unauthenticated sockets.');
+    }
+  }
+
   removeFromIndex(): void {
+    this.index.unauthenticatedByNetwork.delete(this.network, this);
     if (this.claims) this.index.byUserId.delete(this.claims.sub, this);
     if (this.runId) this.index.byRunId.delete(this.runId, this);
   }
@@ -151,6 +169,7 @@ export class Connection {
     this.claims = claims;
     this.index.byUserId.add(claims.sub, this);
     await authenticate(this.services.db, claims);
+    this.index.unauthenticatedByNetwork.delete(this.network, this);
     this.send({ type: 'ready' });
   }
 

@@ -13,6 +13,8 @@ export type EventListener = { isConnected: () => boolean; stop: () => Promise<vo
 
 type Handlers = {
   onEvent: (event: DatabaseEvent) => void;
+  /** Any database login may send any text to the channel. */
+  onInvalidEvent: () => void;
   /** Events are lost until the connection is back. */
   onDisconnect: () => void;
 };
@@ -32,13 +34,24 @@ export async function startEventListener(url: string, handlers: Handlers): Promi
     await lostClient.end();
   }
 
+  function receiveNotification({ payload = '' }: pg.Notification): void {
+    try {
+      handlers.onEvent(JSON.parse(payload) as DatabaseEvent);
+    } catch {
+      handlers.onInvalidEvent();
+    }
+  }
+
   async function connect(): Promise<void> {
     const newClient = await connectClient(url);
     newClient.on('end', () => void disconnect(newClient));
-    newClient.on('notification', ({ payload }) =>
-      handlers.onEvent(JSON.parse(payload ?? '') as DatabaseEvent),
-    );
-    await newClient.query('listen shuttle_event');
+    newClient.on('notification', receiveNotification);
+    try {
+      await pTimeout(newClient.query('listen shuttle_event'), { milliseconds: CHECK_TIMEOUT_MS });
+    } catch (error) {
+      await newClient.end();
+      throw error;
+    }
     client = newClient;
   }
 

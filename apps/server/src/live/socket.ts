@@ -1,14 +1,16 @@
 import { LIVE_SOCKET_PATH } from '@shuttle/domain/contract/live';
 import type { FastifyInstance } from 'fastify';
-import { WebSocketServer, type ServerOptions } from 'ws';
+import { WebSocketServer, type ServerOptions, type WebSocket } from 'ws';
 import type { Metrics } from '../http/metrics';
+import { getNetworkKey } from '../http/request-limit';
+import { registerUpgradeRoute } from '../http/upgrade';
 import type { Services } from '../services';
 import { Connection, type ConnectionIndex } from './connection';
 import { startEventListener, type DatabaseEvent, type EventListener } from './event-listener';
 import { SetMap } from './set-map';
 
 export const MAX_MESSAGE_BYTES = 2048;
-const IDLE_CHECK_INTERVAL_MS = 5000;
+const IDLE_CHECK_INTERVAL_MS = 1000;
 const CLOSE_TIMEOUT_MS = 2000;
 
 /** Accepts sockets, and hands each database event to the connections that it concerns. */
@@ -18,7 +20,11 @@ export async function registerLiveSocket(
   metrics: Metrics,
 ): Promise<EventListener> {
   const connections = new Set<Connection>();
-  const index: ConnectionIndex = { byUserId: new SetMap(), byRunId: new SetMap() };
+  const index: ConnectionIndex = {
+    byUserId: new SetMap(),
+    byRunId: new SetMap(),
+    unauthenticatedByNetwork: new SetMap(),
+  };
 
   function dispatchEvent(event: DatabaseEvent): void {
     if (event.type === 'position') {
@@ -33,6 +39,7 @@ export async function registerLiveSocket(
 
   const eventListener = await startEventListener(services.settings.DATABASE_URL, {
     onEvent: dispatchEvent,
+    onInvalidEvent: () => services.logger.warn('ignored an invalid shuttle_event notification'),
     onDisconnect: () => {
       for (const connection of connections) connection.requestReconnect();
     },
@@ -40,18 +47,19 @@ export async function registerLiveSocket(
 
   const options: ServerOptions & { closeTimeout: number } = {
     noServer: true,
-    path: LIVE_SOCKET_PATH,
     maxPayload: MAX_MESSAGE_BYTES,
     closeTimeout: CLOSE_TIMEOUT_MS,
     clientTracking: false,
   };
   const server = new WebSocketServer(options);
-  server.on('connection', (socket) => {
-    const connection = new Connection(socket, services, index);
+
+  function acceptSocket(socket: WebSocket, network: string): void {
+    const connection = new Connection(socket, services, index, network);
     connections.add(connection);
     metrics.openSockets.inc();
     socket.on('message', (data: Buffer) => connection.receiveMessage(data.toString()));
     socket.on('ping', () => connection.enforceRateLimit());
+    socket.on('pong', () => connection.enforceRateLimit());
     socket.on('error', ({ code }: NodeJS.ErrnoException) =>
       services.logger.debug({ code }, 'socket error'),
     );
@@ -60,12 +68,14 @@ export async function registerLiveSocket(
       connection.removeFromIndex();
       metrics.openSockets.dec();
     });
-    if (!eventListener.isConnected()) connection.requestReconnect();
-  });
+    if (eventListener.isConnected()) connection.addToIndex();
+    else connection.requestReconnect();
+  }
 
-  app.server.on('upgrade', (request, socket, head) => {
-    server.handleUpgrade(request, socket, head, (webSocket) =>
-      server.emit('connection', webSocket),
+  registerUpgradeRoute(app, LIVE_SOCKET_PATH, (request, head) => {
+    const network = getNetworkKey(request.ip);
+    server.handleUpgrade(request.raw, request.socket, head, (socket) =>
+      acceptSocket(socket, network),
     );
   });
 

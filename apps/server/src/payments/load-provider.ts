@@ -14,5 +14,11 @@ export async function loadPaymentProvider(modulePath: string): Promise<ServerPay
       `PAYMENT_PROVIDER_MODULE is invalid: the default export of ${modulePath} has no charge method.`,
     );
   }
+  const { minimumAmount = 0 } = provider;
+  if (!Number.isInteger(minimumAmount) || minimumAmount < 0) {
+    throw new InputError(
+      'PAYMENT_PROVIDER_MODULE is invalid: minimumAmount must be a whole number of minor units.',
+    );
+  }
   return provider as ServerPaymentProvider;
 }
