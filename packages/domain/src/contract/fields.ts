@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const id = z.guid('Expected an id.');
+export const id = z.guid('Expected an id.').toLowerCase();
 export const idParams = z.object({ id });
 
 export const instant = z.iso
@@ -13,8 +13,20 @@ export const localDate = z.iso.date(DATE_MESSAGE).regex(/^2/, DATE_MESSAGE);
 export const localTime = z.iso.time({ precision: -1, error: 'Enter a time like 08:30.' });
 
 export const cents = z.int32().nonnegative();
-export const latitude = z.number().min(-90).max(90);
-export const longitude = z.number().min(-180).max(180);
+
+/** About 0.1 mm. PostgreSQL raises an underflow error on arithmetic with far smaller angles. */
+const MIN_NONZERO_DEGREES = 1e-9;
+
+function createDegreesSchema(maxDegrees: number) {
+  return z
+    .number()
+    .min(-maxDegrees)
+    .max(maxDegrees)
+    .overwrite((degrees) => (Math.abs(degrees) < MIN_NONZERO_DEGREES ? 0 : degrees));
+}
+
+export const latitude = createDegreesSchema(90);
+export const longitude = createDegreesSchema(180);
 export const coordinates = z.object({ lat: latitude, lng: longitude });
 
 export const weekdays = z

@@ -41,7 +41,10 @@ export type Journey = z.infer<typeof journey>;
 
 function createQueryNumberSchema(schema: z.ZodNumber) {
   // Number('') is 0, which is a valid coordinate.
-  return z.preprocess((text: number | string) => (text === '' ? NaN : Number(text)), schema);
+  return z.preprocess(
+    (text: number | string) => (String(text).trim() === '' ? NaN : Number(text)),
+    schema,
+  );
 }
 
 export const searchRoutes = defineEndpoint({
