@@ -11,6 +11,13 @@ async function receiveCode(server, call = server.call) {
   return server.mailCatcher.getLatestCode(email);
 }
 
+async function requestCodesAsStrangers(server, count) {
+  for (let host = 1; host <= count; host++) {
+    server.clock.advance({ seconds: 1 });
+    await receiveCode(server, createHttpClient(server.url, { ip: `203.0.113.${host}` }));
+  }
+}
+
 /** The error code of a verification, or "signed_in". */
 function tryCode(call, code) {
   return call(verifyCode, { body: { email, code } }).then(
@@ -83,12 +90,26 @@ test('lets a rider in after a stranger has guessed all day', async ({ server }) 
   expect(await tryCode(server.call, await receiveCode(server))).toBe('signed_in');
 });
 
-test("keeps a rider's code valid when a stranger requests another", async ({ server }) => {
+test("keeps a rider's code valid when strangers request others", async ({ server }) => {
   const code = await receiveCode(server);
 
-  await receiveCode(server, createHttpClient(server.url, { ip: '203.0.113.9' }));
+  await requestCodesAsStrangers(server, 3);
 
   expect(await tryCode(server.call, code)).toBe('signed_in');
+});
+
+test('accepts a code after the phone has changed networks', async ({ server }) => {
+  const code = await receiveCode(server, createHttpClient(server.url, { ip: '198.51.100.1' }));
+
+  expect(await tryCode(server.call, code)).toBe('signed_in');
+});
+
+test('accepts only the two newest codes from another network', async ({ server }) => {
+  const code = await receiveCode(server, createHttpClient(server.url, { ip: '198.51.100.1' }));
+
+  await requestCodesAsStrangers(server, 2);
+
+  expect(await tryCode(server.call, code)).toBe('wrong_code');
 });
 
 test('caps the guesses from many networks at 80 a day', async ({ server }) => {

@@ -11,6 +11,12 @@ import type { TokenCodec } from './tokens';
 const CODE_LIFETIME_MINUTES = 10;
 
 /**
+ * A code always works on the network that requested it. Only the newest few work elsewhere, since
+ * otherwise requesting codes from many networks would multiply the odds of each guess.
+ */
+const PORTABLE_CODE_COUNT = 2;
+
+/**
  * One network cannot use up an email's daily allowance, so a stranger cannot lock a rider out.
  * A network's own allowance is large, because a whole office may share one address.
  */
@@ -79,7 +85,8 @@ export async function exchangeSignInCode(context: RequestContext<typeof verifyCo
   const { db, tokens } = context;
   const { email, code } = context.body;
   const emailHash = tokens.hash(email);
-  const limits = buildLimits(tokens, 'wrong_code', email, context.getNetwork());
+  const network = context.getNetwork();
+  const limits = buildLimits(tokens, 'wrong_code', email, network);
 
   const claims = await db.transaction(async (transaction) => {
     await requireWithinLimits(
@@ -93,6 +100,15 @@ export async function exchangeSignInCode(context: RequestContext<typeof verifyCo
       where email_hash = ${emailHash}
         and code_hash = ${tokens.hash(email, code)}
         and expires_at > get_current_time()
+        and (
+          network_hash = ${tokens.hash(network)}
+          or network_hash in (
+            select network_hash from sign_in_code
+            where email_hash = ${emailHash}
+            order by expires_at desc
+            limit ${PORTABLE_CODE_COUNT}
+          )
+        )
       returning true`);
     if (usedCodes.length === 0) {
       await recordEvent(transaction, limits);
