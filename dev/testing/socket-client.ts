@@ -7,9 +7,11 @@ import {
 } from '@shuttle/domain/contract/live';
 import { WebSocket } from 'ws';
 
-/** Opens the live socket and records what the server sends. */
-export async function openSocket(server: { url: string }) {
-  const socket = new WebSocket(server.url.replace('http', 'ws') + LIVE_SOCKET_PATH);
+/** Opens the live socket and records what the server sends. `ip` is sent as a proxy would send it. */
+export async function openSocket(server: { url: string }, { ip }: { ip?: string } = {}) {
+  const socket = new WebSocket(server.url.replace('http', 'ws') + LIVE_SOCKET_PATH, {
+    headers: ip ? { 'x-forwarded-for': ip } : {},
+  });
   const messages: ServerMessage[] = [];
   const closeCode = new Promise<number>((resolve) => socket.on('close', resolve));
   socket.on('message', (data: Buffer) =>
@@ -29,7 +31,14 @@ export async function openSocket(server: { url: string }) {
   }
 
   const sendMessage = (message: ClientMessage) => socket.send(JSON.stringify(message));
-  return { socket, messages, closeCode, sendMessage, readMessage };
+
+  /** Resolves once the server has answered every earlier message. */
+  async function waitForPong(): Promise<void> {
+    sendMessage({ type: 'ping' });
+    await readMessage('pong');
+  }
+
+  return { socket, messages, closeCode, sendMessage, readMessage, waitForPong };
 }
 
 export async function openAuthenticatedSocket(
