@@ -74,6 +74,5 @@ export async function ensureCurrentRuns(transaction: DemoTransaction): Promise<v
   await db.query(sql`set constraints all immediate`);
   await db.query(sql`
     delete from notice
-    where user_id in (${demoDriverId}, ${liveVanDriverId})
-      and deduplication_key = kind || ':' || app.get_transaction_key()`);
+    where user_id in (${demoDriverId}, ${liveVanDriverId}) and created_at = get_current_time()`);
 }
