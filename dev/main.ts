@@ -15,8 +15,8 @@ import { startLocalServer } from './stand-ins/local-server';
 // Empty during start-up, when exiting at once is safe: PostgreSQL rolls back an unfinished seed.
 const runningServices: { stop: () => Promise<void> }[] = [];
 
-// npm and tsx may each forward the same Ctrl-C, so a second signal is not reported.
-closeWithGrace({ delay: 5000, onSecondSignal: () => {} }, async ({ err }) => {
+// npm and tsx may each forward the same Ctrl-C, so a second signal is not an error.
+closeWithGrace({ delay: 5000, onSecondSignal: () => process.exit(0) }, async ({ err }) => {
   if (err) console.error(err);
   for (const service of runningServices) await service.stop();
 });
