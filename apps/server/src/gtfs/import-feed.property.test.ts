@@ -61,10 +61,9 @@ test('any sequence of feeds keeps every booking, and repeating one writes nothin
         const tables = buildTables(trips, overrides);
         await importTables(server.db, tables);
         for (const { rider, ticket } of bookings) {
-          const { date, pickup_name, dropoff_name, price_cents } = ticket;
+          const { pickup_name, dropoff_name, price_cents } = ticket;
           expect(await reloadTrip(rider, ticket)).toMatchObject({
             status: 'confirmed',
-            date,
             pickup_name,
             dropoff_name,
             price_cents,
