@@ -14,9 +14,10 @@ create table standing_reservation (
   starts_on date not null,
   resumed_at timestamptz not null default get_current_time(),
   announced_pause_reason pause_reason,
-  next_renewal_at timestamptz not null default get_current_time(),
-  unique (rider_id, schedule_id)
+  next_renewal_at timestamptz not null default get_current_time()
 );
+create index on standing_reservation (rider_id);
+create index on standing_reservation (schedule_id);
 create index on standing_reservation (next_renewal_at);
 comment on table standing_reservation is '"Keep my seat": books itself eight weeks ahead.';
 comment on column standing_reservation.id is 'Generated.';
@@ -45,6 +46,7 @@ create table waitlist_entry (
   rate_cents_per_km int not null,
   price_cents int not null,
   accepted_price_cents int not null,
+  is_served boolean not null default false,
   unique (rider_id, run_id)
 );
 create index on waitlist_entry (run_id, sequence_number);
@@ -59,6 +61,7 @@ comment on column waitlist_entry.km is 'The distance behind price_cents.';
 comment on column waitlist_entry.rate_cents_per_km is 'The rate behind price_cents.';
 comment on column waitlist_entry.price_cents is 'The current price of the trip.';
 comment on column waitlist_entry.accepted_price_cents is 'No seat is given above this price.';
+comment on column waitlist_entry.is_served is 'Given a seat in an open transaction. Announced and deleted at commit.';
 
 create table away_period (
   id uuid primary key default gen_random_uuid(),

@@ -1,23 +1,19 @@
 create function app.notify_reservation_outcome(
-  settled reservation, booking_ids uuid[], confirmed_dates date[], full_dates date[]
+  rider_id uuid, sources reservation_source[], booking_ids uuid[], confirmed_dates date[], full_dates date[]
 ) returns void
 language plpgsql as $$
 declare
   link text := app.get_trips_link(booking_ids);
 begin
   if full_dates is not null then
-    perform app.send_notice(settled.rider_id, 'run_full', 'Run full',
+    perform app.send_notice(rider_id, 'run_full', 'Run full',
       concat(
         format('No seat on %s: run full. You can join the waitlist.', app.format_dates(full_dates)),
         ' ' || app.format_count(cardinality(confirmed_dates), 'other trip') || ' confirmed.'),
       link);
-  elsif confirmed_dates is not null and settled.source = 'waitlist' then
-    perform app.send_notice(settled.rider_id, 'waitlist_seat', 'You have a seat',
-      format('A seat came free on %s and it is yours. If you no longer need it, you can still cancel for free.',
-        app.format_dates(confirmed_dates)),
-      link);
-  elsif confirmed_dates is not null and settled.source in ('rider', 'console') then
-    perform app.send_notice(settled.rider_id, 'confirmed',
+  -- Renewals and moves are confirmed silently, and the waitlist sends its own notice.
+  elsif confirmed_dates is not null and sources && '{rider,console}' then
+    perform app.send_notice(rider_id, 'confirmed',
       app.format_count(cardinality(confirmed_dates), 'trip') || ' confirmed',
       format('Your seat is booked for %s.', app.format_dates(confirmed_dates)), link);
   end if;
@@ -49,7 +45,7 @@ begin
       where run_id = any (run_ids) and status = 'requested'
     ),
     decision as (
-      select queue.id, run.date, case
+      select queue.id, run.date, source, case
         when run.status = 'cancelled' then 'run_cancelled'
         when run.status <> 'scheduled' then 'run_started'
         -- The waitlist has waited longer than any new request.
@@ -67,36 +63,46 @@ begin
         cancel_reason = refusal
       from decision
       where booking.id = decision.id and booking.cancel_reason is null
-      returning booking.id, booking.reservation_id, decision.date, refusal
+      returning booking.id, booking.rider_id, decision.date, source, refusal
     )
     select
-      reservation_id,
+      rider_id,
+      array_agg(source) as sources,
       array_agg(id) as booking_ids,
       array_agg(date) filter (where refusal is null) as confirmed_dates,
       array_agg(date) filter (where refusal = 'run_full') as full_dates
     from settled
-    group by reservation_id
+    group by rider_id
   loop
     perform app.notify_reservation_outcome(
-      reservation, outcome.booking_ids, outcome.confirmed_dates, outcome.full_dates)
-    from reservation where id = outcome.reservation_id;
+      outcome.rider_id, outcome.sources, outcome.booking_ids, outcome.confirmed_dates, outcome.full_dates);
   end loop;
 
   update reservation set settled_at = get_current_time() where id = any (reservation_ids);
 end $$;
 
--- The confirm_booking job. Returns how many reservations it settled.
+-- The confirm_booking job. Returns batch_size if more reservations may be waiting.
 create function app.confirm_booking(batch_size int) returns int
 language plpgsql as $$
 declare
-  reservation_ids uuid[] := array(
-    select id from reservation where settled_at is null
+  reservation_ids uuid[];
+  rider_ids uuid[];
+begin
+  select array_agg(id), array_agg(rider_id) into reservation_ids, rider_ids
+  from (
+    select id, rider_id from reservation where settled_at is null
     order by created_at limit batch_size
     for no key update skip locked
-  );
-begin
-  if cardinality(reservation_ids) > 0 then
-    perform app.settle_reservations(reservation_ids);
+  ) oldest;
+  if reservation_ids is null then
+    return 0;
   end if;
+
+  -- "Keep my seat" makes two reservations. Settling them together gives the rider one notice.
+  perform app.settle_reservations(reservation_ids || array(
+    select id from reservation
+    where settled_at is null and rider_id = any (rider_ids) and id <> all (reservation_ids)
+    for no key update skip locked
+  ));
   return cardinality(reservation_ids);
 end $$;

@@ -44,7 +44,10 @@ select
     select json_build_object(
       'position', (
         select count(*) from waitlist_entry ahead
-        where ahead.run_id = entry.run_id and ahead.sequence_number <= entry.sequence_number
+        join stop pickup on pickup.id = ahead.pickup_stop_id
+        where ahead.run_id = entry.run_id
+          and ahead.sequence_number <= entry.sequence_number
+          and app.can_cancel_free(app.get_stop_time(run.departs_at, pickup.offset_min))
       ),
       'price_cents', entry.price_cents,
       'is_paused', entry.price_cents > entry.accepted_price_cents

@@ -53,8 +53,9 @@ begin
   if exists (select from reservation where id = new_reservation_id) then
     return;
   end if;
-  if (app.get_own_booking(booking_id, request.rider_id)).cancel_reason = 'moved' then
-    perform app.refuse('already_moved', 'This trip has already been moved.');
+  -- Moving a full trip for which the waitlist has just found a seat would leave two seats.
+  if (select is_replaced from app.trip where id = booking_id) then
+    perform app.refuse('already_moved', 'This trip has already been moved or rebooked. See My Trips.');
   end if;
   if not exists (
     select from run target, run booked

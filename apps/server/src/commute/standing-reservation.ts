@@ -20,14 +20,28 @@ async function renewStanding(db: Queryable, standingId: string): Promise<void> {
   await db.query(sql`select app.renew_standing_reservation(${standingId})`);
 }
 
-/** A second one on the same departure adds its days to the first, and replaces its stops. */
+/** A weekday of a departure belongs to the rider's standing reservation that chose it last. */
+async function claimWeekdays(transaction: Queryable, standingId: string): Promise<void> {
+  const reduced = await transaction.query<{ id: string }>(sql`
+    update standing_reservation other
+    set weekdays = array(select unnest(other.weekdays) except select unnest(claimant.weekdays) order by 1)
+    from standing_reservation claimant
+    where claimant.id = ${standingId}
+      and other.id <> claimant.id
+      and (other.rider_id, other.schedule_id) = (claimant.rider_id, claimant.schedule_id)
+    returning other.id`);
+  await transaction.query(sql`
+    delete from standing_reservation where id = any (${reduced.map(({ id }) => id)}) and weekdays = '{}'`);
+}
+
+/** Never merged with an earlier one, whose days would then be booked with these stops and dates. */
 export async function createStandingReservation(
-  db: Queryable,
+  transaction: Queryable,
   standing: NewStanding,
   quote: Quote,
 ) {
-  const { id } = await db.queryOne<{ id: string }>(sql`
-    insert into standing_reservation as standing (
+  const { id } = await transaction.queryOne<{ id: string }>(sql`
+    insert into standing_reservation (
       rider_id, schedule_id, weekdays, starts_on, pickup_stop_id, dropoff_stop_id,
       km, rate_cents_per_km, price_cents, accepted_price_cents
     )
@@ -36,19 +50,9 @@ export async function createStandingReservation(
       ${quote.pickup_stop_id}, ${quote.dropoff_stop_id},
       ${quote.km}, ${quote.rate_cents_per_km}, ${quote.price_cents}, ${quote.price_cents}
     )
-    on conflict (rider_id, schedule_id) do update set
-      weekdays = array(select distinct unnest(standing.weekdays || excluded.weekdays) order by 1),
-      starts_on = excluded.starts_on,
-      pickup_stop_id = excluded.pickup_stop_id,
-      dropoff_stop_id = excluded.dropoff_stop_id,
-      km = excluded.km,
-      rate_cents_per_km = excluded.rate_cents_per_km,
-      price_cents = excluded.price_cents,
-      accepted_price_cents = excluded.price_cents,
-      resumed_at = excluded.resumed_at,
-      announced_pause_reason = null
     returning id`);
-  await renewStanding(db, id);
+  await claimWeekdays(transaction, id);
+  await renewStanding(transaction, id);
 }
 
 export async function changeStandingDays(
@@ -64,6 +68,7 @@ export async function changeStandingDays(
     await transaction.query(sql`
       update standing_reservation set weekdays = ${body.weekdays} where id = ${params.id}
       returning app.cancel_standing_trips(standing_reservation, ${droppedDays})`);
+    await claimWeekdays(transaction, params.id);
     await renewStanding(transaction, params.id);
   });
   await waitForConfirmation(jobs);

@@ -15,7 +15,8 @@ select
     when (select live_tracking_enabled from setting)
       and last_fix_at >= get_current_time() - interval '2 minutes'
     then last_fix_at + (eta_seconds ->> booking.pickup_stop_id::text)::float8 * interval '1 second'
-  end as expected_at
+  end as expected_at,
+  booking.pickup_at + delay_seconds * interval '1 second' as delayed_pickup_at
 from run
 join booking on booking.run_id = run.id
 join profile on profile.id = booking.rider_id
@@ -32,6 +33,7 @@ declare
   trip app.imminent_trip;
   link text;
   reminder_at timestamptz;
+  late_arrival_at timestamptz;
 begin
   -- One server at a time; the others have nothing to add.
   if not pg_try_advisory_xact_lock(hashtext('send_timely_notices')) then
@@ -62,10 +64,12 @@ begin
         link, once_per => trip.id::text);
     end if;
 
-    if trip.expected_at >= trip.pickup_at + interval '10 minutes' then
+    -- After a standstill the formula's ETA alone would call a punctual van late.
+    late_arrival_at := least(trip.expected_at, trip.delayed_pickup_at);
+    if trip.expected_at is not null and late_arrival_at >= trip.pickup_at + interval '10 minutes' then
       perform app.send_notice(trip.rider_id, 'running_late', 'Your van is running late',
         format('We now expect it at %s at about %s. Your price stays the same.',
-          trip.pickup_name, app.format_time(trip.expected_at, trip.time_zone)),
+          trip.pickup_name, app.format_time(late_arrival_at, trip.time_zone)),
         link, once_per => trip.id::text);
     elsif trip.run_status = 'scheduled'
       and now between trip.departs_at + interval '10 minutes' and trip.pickup_at + interval '1 hour'
@@ -76,4 +80,27 @@ begin
         link, once_per => trip.id::text);
     end if;
   end loop;
+end $$;
+
+-- The seat stays held, and the rider can take it back until the driver marks them.
+create function app.set_not_coming(booking_id uuid, owner_id uuid, is_absent boolean) returns void
+language plpgsql as $$
+declare
+  own booking := app.get_own_booking(booking_id, owner_id);
+begin
+  if is_absent and app.is_cancellable_by_rider(own) then
+    perform app.refuse('cancellation_open', 'You can still cancel this trip for free.');
+  end if;
+  update booking set is_not_coming = is_absent where id = own.id and status = 'confirmed';
+  if not found then
+    perform app.refuse('trip_not_confirmed', 'The driver is no longer waiting for you on this trip.');
+  end if;
+
+  perform app.publish_user_change(driver_id, 'runs') from run where id = own.run_id;
+  -- Without the rider's name, which their account's deletion could not remove from this inbox.
+  perform app.send_notice(driver_id, 'rider_not_coming', 'A rider is not coming',
+    format('Check your list for %s at %s before you wait.',
+      own.pickup_name, app.format_time(own.pickup_at, time_zone)),
+    '/driver', once_per => own.id::text)
+  from run where id = own.run_id and is_absent;
 end $$;

@@ -31,8 +31,13 @@ create trigger publish_change after insert or update of status or delete on rout
   for each row execute function app.publish_row_change('requests', 'rider_id');
 create trigger publish_change after insert or update or delete on waitlist_entry
   for each row execute function app.publish_row_change('bookings', 'rider_id');
-create trigger publish_change after update of price_cents, announced_pause_reason on standing_reservation
+create trigger publish_change
+  after insert or update of weekdays, price_cents, announced_pause_reason or delete on standing_reservation
   for each row execute function app.publish_row_change('bookings', 'rider_id');
+create trigger publish_change after insert or delete on away_period
+  for each row execute function app.publish_row_change('bookings', 'rider_id');
+create trigger publish_change after update of read_at on notice
+  for each row execute function app.publish_row_change('notices', 'user_id');
 
 create function app.publish_setting_change() returns trigger
 language plpgsql as $$

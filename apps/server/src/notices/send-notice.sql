@@ -9,7 +9,7 @@ begin
     recipient_id, kind, title, body, link,
     kind in (
       'run_full', 'trip_cancelled', 'trip_changed', 'van_changed', 'waitlist_seat',
-      'standing_paused', 'price_rise', 'operator_message'
+      'standing_paused', 'standing_resumed', 'price_rise', 'operator_message'
     ),
     kind || ':' || once_per,
     case when exists (select from push_token where user_id = recipient_id) then get_current_time() end

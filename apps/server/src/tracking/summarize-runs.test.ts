@@ -109,7 +109,7 @@ test.for([
   { days: 29, expected: { position_count: 36, tracking_count: 1 } },
   { days: 31, expected: { position_count: 0, tracking_count: 0 } },
 ])(
-  'holds $expected.position_count positions after $days days',
+  'keeps positions for 30 days: checked on day $days',
   async ({ days, expected }, { server, driver, route }) => {
     await driveRuns({ server, driver, route }, [TIMETABLED_MINUTES]);
     server.clock.advance({ days });
