@@ -44,11 +44,13 @@ comment on column push_token.session_id is 'The device''s session.';
 create table push_ticket (
   id text primary key,
   token text not null references push_token on delete cascade,
-  sent_at timestamptz not null default get_current_time()
+  sent_at timestamptz not null default get_current_time(),
+  checked_at timestamptz not null default get_current_time()
 );
 create index on push_ticket (token);
-create index on push_ticket (sent_at);
+create index on push_ticket (checked_at);
 comment on table push_ticket is 'A push whose delivery receipt has not been read yet.';
 comment on column push_ticket.id is 'Expo''s receipt id.';
 comment on column push_ticket.token is 'The device.';
 comment on column push_ticket.sent_at is 'When Expo accepted the push.';
+comment on column push_ticket.checked_at is 'When its receipt was last asked for, or else sent_at.';

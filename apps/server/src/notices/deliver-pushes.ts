@@ -42,11 +42,23 @@ function buildMessages({ id, kind, title, body, link, age_seconds, tokens }: Due
   }));
 }
 
-function isDeviceUnregistered(result: ExpoPushTicket | ExpoPushReceipt | undefined): boolean {
-  return result?.status === 'error' && result.details?.error === 'DeviceNotRegistered';
+type PushResult = { token: string; outcome: ExpoPushTicket | ExpoPushReceipt | undefined };
+
+/** Drops the tokens of unregistered devices, and logs other errors, such as InvalidCredentials. */
+async function handlePushErrors({ db, logger }: Dependencies, results: PushResult[]) {
+  for (const { token, outcome } of results) {
+    if (outcome?.status !== 'error') continue;
+    const code = outcome.details?.error;
+    if (code === 'DeviceNotRegistered') {
+      await db.query(sql`delete from push_token where token = ${token}`);
+    } else {
+      logger.warn({ code }, 'push not delivered');
+    }
+  }
 }
 
-export async function sendPushes({ db, push }: Dependencies): Promise<boolean> {
+export async function sendPushes(dependencies: Dependencies): Promise<boolean> {
+  const { db, push } = dependencies;
   const notices = await db.query<DueNotice>(sql`
     update notice set push_due_at = get_current_time() + ${RETRY_SECONDS} * interval '1 second'
     where id = any (array(
@@ -60,25 +72,22 @@ export async function sendPushes({ db, push }: Dependencies): Promise<boolean> {
       array(
         select token from push_token
         join session on session.id = push_token.session_id
-        where push_token.user_id = notice.user_id
+        where push_token.user_id = notice.user_id and expires_at > get_current_time()
         order by expires_at desc limit ${MAX_DEVICES_PER_USER}
       ) as tokens`);
   if (notices.length === 0) return false;
 
   const messages = notices.flatMap(buildMessages);
   const tickets = messages.length > 0 ? await push.send(messages) : [];
-  const results = messages.map((message, index) => ({ token: message.to, ticket: tickets[index] }));
-  const accepted = results.flatMap(({ token, ticket }) =>
-    ticket?.status === 'ok' ? [{ id: ticket.id, token }] : [],
+  const results = messages.map(({ to }, index) => ({ token: to, outcome: tickets[index] }));
+  const accepted = results.flatMap(({ token, outcome }) =>
+    outcome?.status === 'ok' ? [{ id: outcome.id, token }] : [],
   );
-  const unregistered = results.filter(({ ticket }) => isDeviceUnregistered(ticket));
 
   await db.query(
     sql`update notice set push_due_at = null where id = any (${notices.map(({ id }) => id)})`,
   );
-  await db.query(
-    sql`delete from push_token where token = any (${unregistered.map(({ token }) => token)})`,
-  );
+  await handlePushErrors(dependencies, results);
   await db.query(sql`
     insert into push_ticket (id, token)
     select id, token
@@ -89,20 +98,25 @@ export async function sendPushes({ db, push }: Dependencies): Promise<boolean> {
   return notices.length === NOTICE_BATCH_SIZE;
 }
 
-/** Receipts report the devices that Apple or Google no longer know. Expo has them after 15 minutes. */
-export async function readPushReceipts({ db, push }: Dependencies): Promise<boolean> {
+/** A receipt is Apple's or Google's answer. Expo usually has it in 15 minutes, and keeps it a day. */
+export async function readPushReceipts(dependencies: Dependencies): Promise<boolean> {
+  const { db, push } = dependencies;
+  await db.query(
+    sql`delete from push_ticket where sent_at < get_current_time() - interval '24 hours'`,
+  );
   const tickets = await db.query<{ id: string; token: string }>(sql`
-    select id, token from push_ticket
-    where sent_at <= get_current_time() - interval '15 minutes'
-    order by sent_at limit ${RECEIPT_BATCH_SIZE}`);
+    update push_ticket set checked_at = get_current_time()
+    where id = any (array(
+      select id from push_ticket where checked_at <= get_current_time() - interval '15 minutes'
+      order by checked_at limit ${RECEIPT_BATCH_SIZE}
+      for no key update skip locked
+    ))
+    returning id, token`);
   if (tickets.length === 0) return false;
 
-  const ticketIds = tickets.map(({ id }) => id);
-  const receipts = await push.getReceipts(ticketIds);
-  const unregistered = tickets.filter(({ id }) => isDeviceUnregistered(receipts[id]));
-  await db.query(
-    sql`delete from push_token where token = any (${unregistered.map(({ token }) => token)})`,
-  );
-  await db.query(sql`delete from push_ticket where id = any (${ticketIds})`);
+  const receipts = await push.getReceipts(tickets.map(({ id }) => id));
+  const results = tickets.map(({ id, token }) => ({ token, outcome: receipts[id] }));
+  await handlePushErrors(dependencies, results);
+  await db.query(sql`delete from push_ticket where id = any (${Object.keys(receipts)})`);
   return tickets.length === RECEIPT_BATCH_SIZE;
 }
