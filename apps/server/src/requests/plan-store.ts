@@ -23,7 +23,8 @@ export async function loadOpenRequests(db: Database) {
       and not exists (
         select from proposal
         where id = route_request.proposal_id and status = 'draft' and not ${IS_REPLACEABLE_DRAFT}
-      )`);
+      )
+    order by created_at, id`);
   const requests = rows.filter((row) => !row.isServed);
   return { requests, alreadyServedCount: rows.length - requests.length };
 }
@@ -42,7 +43,7 @@ async function insertProposal(transaction: Queryable, proposal: Proposal): Promi
     ) with ordinality`);
   const requestIds = proposal.riders.flatMap((rider) => rider.requestIds);
   await transaction.query(
-    sql`update route_request set proposal_id = ${id} where id = any (${requestIds})`,
+    sql`update route_request set proposal_id = ${id} where id = any (${requestIds}) and status = 'open'`,
   );
   return id;
 }

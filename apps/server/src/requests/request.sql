@@ -15,11 +15,13 @@ create trigger limit_inserted after insert on route_request
   for each row when (new.status = 'open') execute function app.limit_open_requests();
 -- A request that an abandoned proposal hands back is never refused.
 create trigger limit_reopened after update on route_request
-  for each row when (new.status = 'open' and old.status <> 'open' and old.proposal_id is null)
+  for each row when (
+    new.status = 'open' and old.status <> 'open' and (old.status <> 'planned' or old.proposal_id is null)
+  )
   execute function app.limit_open_requests();
 
 -- Departures that a rider could use for a request, with a link to each one's Route Detail.
--- is_exact means that the departure meets the planner's default rules on every requested day.
+-- is_exact means that the departure meets the planner's default walks and arrival window on every day asked for.
 create function app.find_request_departures(request route_request)
 returns table (route_id uuid, is_exact boolean, gap_minutes float8, link text)
 language sql stable as $$
@@ -29,7 +31,9 @@ language sql stable as $$
     least(timing.early_minutes, 1440 - timing.early_minutes),
     format('/route/%s?schedule=%s&pickup=%s&dropoff=%s&weekdays=%s',
       journey.route_id, schedule.id, (journey.pickup).id, (journey.dropoff).id,
-      array_to_string((request).weekdays, ','))
+      array_to_string(array(
+        select unnest((request).weekdays) intersect select unnest(schedule.weekdays) order by 1
+      ), ','))
   from unnest(array[300, 800]) walk_limit
   cross join app.find_journeys(
     point((request).origin_lng, (request).origin_lat),
@@ -107,7 +111,8 @@ begin
         when 'declined' then 'Thank you for asking.'
         when 'open' then 'We are still looking for a way to run it.'
       end),
-    link);
+    -- One notice per edit and route, however many of the rider's requests it answers.
+    link, once_per => app.get_transaction_key() || split_part(link, '?', 1));
   return null;
 end $$;
 
