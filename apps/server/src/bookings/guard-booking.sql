@@ -29,7 +29,7 @@ begin
     and is_bookable;
   if not found then
     perform app.refuse('invalid_edit', 'Those stops are not a pickup and a later drop-off of this run''s route.',
-      'Choose two stops of the route; the pickup has the lower seq.');
+      'In ops.stop_list, choose a stop with pickup_allowed, and a later one with dropoff_allowed.');
   end if;
 
   if (new.km >= 0 and new.price_cents >= 0) is not true then
@@ -149,7 +149,8 @@ begin
     perform app.refuse('invalid_transition',
       format('A booking that is %s cannot become %s while its run is %s.', old.status, new.status, run_status),
       'Drivers mark riders during a run, and finishing it completes them. '
-      'A booking can be cancelled until then, and a cancelled one stays cancelled.');
+      'A booking can be cancelled until then, and a cancelled one stays cancelled. '
+      'To make up for a completed trip, use ops.record_refund or ops.write_off_charge.');
   end if;
 
   if new.status = 'cancelled' then

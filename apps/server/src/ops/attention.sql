@@ -15,11 +15,9 @@ where applies
   and run.status in ('scheduled', 'in_progress')
   and run.departs_at < get_current_time() + interval '3 days'
 union all
-select run.id, 'double-booked ' || resource, true, format('It is also on %s. Use ops.assign_driver.', other_run)
-from run
-cross join lateral (select * from app.run_overlap where run_id = run.id limit 1) overlap
-where run.status in ('scheduled', 'in_progress')
-  and run.departs_at < get_current_time() + interval '3 days'
+select run_id, 'double-booked ' || resource, true,
+  format('The %s is also on %s. Use ops.assign_driver.', resource, other_run)
+from app.list_run_overlaps(get_current_time() + interval '3 days')
 union all
 select id, status || ' by the job', true, 'Ask the driver who rode, then set needs_review = false on the run.'
 from run

@@ -82,3 +82,25 @@ end $$;
 create trigger audit_identity after update on profile
   for each row when ((old.email, old.name) is distinct from (new.email, new.name) and app.is_operator())
   execute function app.record_identity_change();
+
+create view ops.edit_history as
+select
+  to_char(changed_at at time zone setting.time_zone, 'YYYY-MM-DD HH24:MI') as changed_at,
+  database_user as changed_by,
+  operation,
+  concat_ws(' ', table_name, run.date, to_char(schedule.depart_time, 'HH24:MI'), coalesce(stop.name, route.name))
+    as subject,
+  (
+    select string_agg(key || ': ' || concat_ws(' -> ', old_values -> key, new_values -> key), ', ')
+    from jsonb_object_keys(coalesce(new_values, old_values)) key
+  ) as change,
+  row_id
+from audit_log
+cross join setting
+cross join lateral (select case when char_length(row_id) = 36 then row_id::uuid end as id) edited
+left join run on run.id = edited.id
+left join stop on stop.id = edited.id
+left join schedule on schedule.id = coalesce(run.schedule_id, edited.id)
+left join route on route.id = coalesce(schedule.route_id, edited.id)
+order by audit_log.id desc;
+comment on view ops.edit_history is 'The audit trail, latest first, with today''s name for each edited row.';

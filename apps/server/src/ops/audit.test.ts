@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { bookTrip, driveTrip } from '@shuttle/dev/testing/rides';
-import { STOPS } from '@shuttle/dev/testing/routes';
+import { getRunId, STOPS } from '@shuttle/dev/testing/routes';
 import { test } from '@shuttle/dev/testing/server-test';
 import { requestRoute, TUESDAY } from './test-fixtures';
 
@@ -20,6 +20,16 @@ test('records the login and the changed columns of an edit', async ({ server, ro
     { rate_cents_per_km: 25 },
     { rate_cents_per_km: 30 },
   ]);
+});
+
+test('names the edited run and its change in the history view', async ({ server, route }) => {
+  await server.runAsOperator(`update run set vehicle_capacity = 14 where id = $1`, [
+    await getRunId(server, route),
+  ]);
+
+  expect(
+    await server.runAsOperator('select subject, change from ops.edit_history limit 1'),
+  ).toEqual([{ subject: 'run 2027-03-01 08:00 North Line', change: 'vehicle_capacity: 20 -> 14' }]);
 });
 
 test('records every kind of edit to the service', async ({ server, rider, route }) => {

@@ -122,20 +122,35 @@ begin
 end $$;
 comment on function ops.open_proposal is 'Opens a named proposal as a route, and tells the riders who asked for it.';
 
+create function app.is_near_proposal(proposal_id int, place point) returns boolean
+language sql stable
+return exists (
+  select from proposal_stop stop
+  where stop.proposal_id = is_near_proposal.proposal_id and app.get_distance_meters(place, point(lng, lat)) <= 800
+);
+
 create view ops.proposal_list as
 select
   id, name, status, depart_time, weekdays,
   (select count(distinct rider_id) from route_request where proposal_id = proposal.id) as riders,
+  (
+    select count(distinct rider_id) from route_request
+    where proposal_id = proposal.id
+      and not (app.is_near_proposal(proposal_id, point(origin_lng, origin_lat))
+        and app.is_near_proposal(proposal_id, point(dest_lng, dest_lat)))
+  ) as riders_too_far,
   (select count(*) from proposal_stop where proposal_id = proposal.id) as stops,
   (select count(*) from proposal_stop where proposal_id = proposal.id and name is null) as unnamed_stops,
   (select max(km_from_start) from proposal_stop where proposal_id = proposal.id) as km
 from proposal
 order by id;
-comment on view ops.proposal_list is 'The planner''s proposals, with their riders and stops.';
+comment on view ops.proposal_list is
+  'The planner''s proposals, with their riders and stops. riders_too_far have no stop within 800 m.';
 
 create view ops.request_list as
 select
   request.status, profile.email, origin_label as origin, dest_label as destination,
+  round(app.get_distance_meters(point(origin_lng, origin_lat), point(dest_lng, dest_lat))::numeric / 1000, 1) as km,
   to_char(arrive_by, 'HH24:MI') as arrive_by, weekdays, note, proposal_id, request.id as request_id
 from route_request request
 join profile on profile.id = request.rider_id

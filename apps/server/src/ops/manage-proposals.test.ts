@@ -92,6 +92,16 @@ test('opens a proposal and links each rider to their stops and days', async ({ s
   ]);
 });
 
+test('counts the riders whom an adjustment leaves too far from a stop', async ({ server }) => {
+  const listProposals = () =>
+    server.runAsOperator('select riders, riders_too_far from ops.proposal_list');
+  expect(await listProposals()).toEqual([{ riders: 1, riders_too_far: 0 }]);
+
+  await server.runAsOperator('update proposal_stop set lat = lat + 0.008 where seq = 1');
+
+  expect(await listProposals()).toEqual([{ riders: 1, riders_too_far: 1 }]);
+});
+
 test('reopens a request that the adjusted stops no longer serve', async ({ server, rider }) => {
   await server.runAsOperator(`update proposal set status = 'planned'`);
   await server.runAsOperator('delete from proposal_stop where seq = 1');

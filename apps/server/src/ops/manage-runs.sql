@@ -7,26 +7,31 @@ language sql as $$
 $$;
 comment on function ops.appoint_driver is 'Makes this email address a driver, whether or not it has signed in yet.';
 
-create view app.run_period as
-select run.*, tstzrange(departs_at, departs_at + app.get_route_duration(route_id)) as period
-from run
-where status in ('scheduled', 'in_progress');
-
--- Each open run whose driver or van is on another run at the same time, with that other run.
-create view app.run_overlap as
-select
-  run.id as run_id,
-  run.date,
-  case when other.driver_id = run.driver_id then 'driver' else 'van' end as resource,
-  format('the %s of "%s"', app.format_time(other.departs_at, other.time_zone), route.name) as other_run
-from app.run_period run
-join app.run_period other
-  on other.departs_at between run.departs_at - interval '24 hours' and run.departs_at + interval '24 hours'
-  and (other.driver_id = run.driver_id or other.vehicle_plate = run.vehicle_plate)
-  and other.period && run.period
-  and other.id <> run.id
-join route on route.id = other.route_id
-where run.driver_id is not null or run.vehicle_plate is not null;
+-- Open runs that leave before `until` and share a driver or van with another run at the same time.
+-- resource_keys limits the search to those driver ids and plates.
+create function app.list_run_overlaps(until timestamptz, resource_keys text[] default null)
+returns table (run_id uuid, date date, resource text, other_run text)
+language sql stable
+begin atomic
+  with assignment as materialized (
+    select id, date, departs_at, time_zone, route_id, resource, key,
+      tstzrange(departs_at, departs_at + app.get_route_duration(route_id)) as period
+    from run
+    cross join lateral (values ('driver', driver_id::text), ('van', vehicle_plate)) as used (resource, key)
+    where status in ('scheduled', 'in_progress')
+      and departs_at < until + interval '24 hours'
+      and key is not null
+      and (resource_keys is null or key = any (resource_keys))
+  )
+  select distinct on (assigned.id)
+    assigned.id, assigned.date, resource,
+    format('the %s of "%s"', app.format_time(other.departs_at, other.time_zone), route.name)
+  from assignment assigned
+  join assignment other using (resource, key)
+  join route on route.id = other.route_id
+  where assigned.departs_at < until and other.id <> assigned.id and other.period && assigned.period
+  order by assigned.id, resource, other.departs_at;
+end;
 
 create function ops.assign_driver(
   schedule_id uuid, driver_email text, plate text, first_date date, last_date date default null
@@ -65,7 +70,10 @@ begin
   perform app.refuse('invalid_edit',
     format('On %s the %s is already on %s.', app.format_date(date), resource, other_run),
     'Choose another driver or van, or leave that date out. Nothing was changed.')
-  from app.run_overlap
+  from app.list_run_overlaps(
+    last_date + 2,
+    array(select distinct vehicle_plate from run where id = any (run_ids)) || new_driver_id::text
+  )
   where run_id = any (run_ids)
   order by date
   limit 1;

@@ -60,6 +60,25 @@ begin
   end if;
 end $$;
 
+create function app.announce_route_edit_to_drivers(edit route_edit) returns void
+language plpgsql as $$
+declare
+  -- Not "driver_id is not null": with stale statistics, that scans the runs of every driver.
+  driver_ids uuid[] := array_remove(array(
+    select distinct driver_id from run
+    where schedule_id = any (array(select id from schedule where route_id = edit.route_id))
+      and status not in ('finished', 'cancelled')
+  ), null);
+begin
+  perform app.publish_user_change(unnest(driver_ids), 'runs');
+  perform app.send_edit_notice(driver_id, 'stop_moved', 'A stop has moved',
+    format('On %s, we moved %s.', route.name, string_agg(stop.name, ', ' order by seq)), '/driver')
+  from unnest(driver_ids) driver_id
+  join stop on stop.id = any (edit.moved_stop_ids)
+  join route on route.id = stop.route_id
+  group by driver_id, route.name;
+end $$;
+
 create function app.commit_route_edit() returns trigger
 language plpgsql as $$
 declare
@@ -68,6 +87,7 @@ begin
   delete from route_edit where route_id = new.route_id returning * into edit;
   perform app.validate_stop_order(edit.route_id);
   perform app.refresh_tickets(edit.route_id, edit.moved_stop_ids);
+  perform app.announce_route_edit_to_drivers(edit);
   perform app.open_served_requests(edit.route_id);
   perform app.publish_global_change('routes');
   return null;

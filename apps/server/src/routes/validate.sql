@@ -33,7 +33,8 @@ language plpgsql as $$
 begin
   if (new.lat between -90 and 90 and new.lng between -180 and 180) is not true then
     perform app.refuse('invalid_edit',
-      format('Latitude %s, longitude %s is not a point on the map.', new.lat, new.lng),
+      format('Latitude %s, longitude %s is not a point on the map.',
+        coalesce(new.lat::text, '(empty)'), coalesce(new.lng::text, '(empty)')),
       'lat is between -90 and 90 and lng between -180 and 180, such as -30.0346 and -51.2177.');
   end if;
   return new;
