@@ -19,7 +19,7 @@ end $$;
 -- which run as their owner, so it belongs in a trigger's WHEN clause.
 create function app.is_operator() returns boolean
 language sql stable
-return not has_schema_privilege('app', 'usage');
+return not has_schema_privilege('app', 'create');
 
 -- False for the statements of our own triggers, which maintain the automatic columns. The depth
 -- alone would also trust a trigger that an operator put on a temporary table.
