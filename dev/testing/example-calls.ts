@@ -5,7 +5,6 @@ import * as bookings from '@shuttle/domain/contract/bookings';
 import * as commute from '@shuttle/domain/contract/commute';
 import { getConfig } from '@shuttle/domain/contract/config';
 import type { Endpoint } from '@shuttle/domain/contract/endpoint';
-import { setNotComing } from '@shuttle/domain/contract/not-coming';
 import * as notices from '@shuttle/domain/contract/notices';
 import * as payments from '@shuttle/domain/contract/payments';
 import * as requests from '@shuttle/domain/contract/requests';
@@ -117,7 +116,7 @@ export async function createExampleCalls(server: TestServer) {
         dropoff_stop_id: movableTrip.dropoff_stop_id,
       },
     }),
-    defineCall(rider, setNotComing, {
+    defineCall(rider, commute.setNotComing, {
       ...toParams(resources.imminentTrip),
       body: { is_not_coming: true },
     }),

@@ -57,7 +57,7 @@ export function launchApp() {
   const registerComponent = jest.spyOn(require('react-native').AppRegistry, 'registerComponent');
   require('../src/register-app').registerApp({ apiUrl: 'https://shuttle.test' });
 
-  const [, getRootComponent] = registerComponent.mock.calls.find(([name]) => name === 'main');
+  const [, getRootComponent] = registerComponent.mock.calls.findLast(([name]) => name === 'main');
   const library = require('@testing-library/react-native/pure');
   library.configure({ asyncUtilTimeout: 30_000 });
   library.render(require('react').createElement(getRootComponent()));

@@ -18,7 +18,7 @@ comment on column route.active is 'False hides the route, cancels its future tri
 comment on column route.time_zone is 'IANA name, such as America/Sao_Paulo. Defaults to the service''s.';
 comment on column route.shape is 'Road line as [{"lat": .., "lng": ..}, ..]. Without one, straight lines join the stops.';
 comment on column route.eta_estimator is 'Which arrival estimate riders see. Compare them in ops.eta_accuracy.';
-comment on column route.import_key is 'Identifies a route that came from a GTFS feed.';
+comment on column route.import_key is 'Identifies a route that came from a GTFS feed, and records what was imported. Do not edit.';
 
 create table stop (
   id uuid primary key default gen_random_uuid(),
@@ -80,7 +80,7 @@ comment on column schedule.vehicle_capacity is 'Seats, at most 20. A run may ove
 comment on column schedule.driver_id is 'The usual driver. A run may override it.';
 comment on column schedule.vehicle_plate is 'The usual van. A run may override it.';
 comment on column schedule.active is 'False ends the departure, cancels its future trips and tells their riders.';
-comment on column schedule.import_key is 'Identifies a departure that came from a GTFS feed.';
+comment on column schedule.import_key is 'Identifies a departure that came from a GTFS feed, and records what was imported. Do not edit.';
 
 create table schedule_exception (
   id uuid primary key default gen_random_uuid(),

@@ -1,7 +1,7 @@
+import { formatDate } from '@shuttle/domain/format';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Platform, StyleSheet } from 'react-native';
 import { Button } from '../ui/button';
-import { formatDate } from '../ui/format';
 import { MIN_TARGET, usePalette } from '../ui/theme';
 import type { DateInputProps } from './types';
 

@@ -1,8 +1,8 @@
+import { getWeekdayName } from '@shuttle/domain/format';
 import { Pressable, StyleSheet } from 'react-native';
-import { getWeekdayName } from './format';
 import { Column, Row } from './layout';
 import { ErrorText, Label, Text } from './text';
-import { AMBER, CHARCOAL, MIN_TARGET, usePalette } from './theme';
+import { AMBER, MIN_TARGET, usePalette } from './theme';
 
 type ChipProps = {
   label: string;
@@ -26,12 +26,12 @@ export function Chip({ label, role, isSelected, onPress }: ChipProps) {
           flexGrow: role === 'radio' ? 0 : 1,
           opacity: pressed ? 0.6 : 1,
         },
-        isSelected && styles.selected,
+        isSelected && { backgroundColor: palette.tile, borderColor: palette.selectedOutline },
       ]}
     >
       <Text
         variant={role === 'radio' ? 'figure' : 'strong'}
-        style={{ color: isSelected ? CHARCOAL : palette.muted }}
+        style={{ color: isSelected ? AMBER : palette.muted }}
       >
         {label}
       </Text>
@@ -86,5 +86,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: 8,
     borderWidth: 1,
   },
-  selected: { backgroundColor: AMBER, borderColor: AMBER },
 });

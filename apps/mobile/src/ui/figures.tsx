@@ -27,6 +27,9 @@ export function FlapFigure({ value, unit }: { value: string; unit?: string }) {
           key={index}
           style={character !== ':' && [styles.flap, { backgroundColor: palette.tile }]}
         >
+          {character !== ':' && (
+            <View style={[styles.hinge, { backgroundColor: palette.background }]} />
+          )}
           <Text
             variant="flap"
             tone="accent"
@@ -35,9 +38,6 @@ export function FlapFigure({ value, unit }: { value: string; unit?: string }) {
           >
             {character}
           </Text>
-          {character !== ':' && (
-            <View style={[styles.hinge, { backgroundColor: palette.background }]} />
-          )}
         </View>
       ))}
       {unit ? (

@@ -25,7 +25,12 @@ export function TextField({ label, error, variant = 'body', ...props }: Props) {
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         {...props}
-        style={[TYPE[variant], inputStyle, props.multiline && styles.multiline]}
+        style={[
+          TYPE[variant],
+          inputStyle,
+          isFocused && { ...styles.focused, outlineColor: inputStyle.borderColor },
+          props.multiline && styles.multiline,
+        ]}
       />
       <ErrorText message={error} />
     </Column>
@@ -55,5 +60,6 @@ export function FormTextField<Values extends FieldValues, Output>({
 
 const styles = StyleSheet.create({
   input: { minHeight: 52, padding: 12, borderWidth: 1 },
+  focused: { outlineStyle: 'solid', outlineWidth: 1 },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
 });

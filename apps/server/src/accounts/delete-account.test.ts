@@ -66,9 +66,9 @@ test("leaves a rider's personal data nowhere in a dump", async ({ server }) => {
   expect(await findInDump(server, [...personalValues, replacedCardToken])).toEqual([]);
 });
 
-test("leaves a driver's email and name nowhere in a dump", async ({ server }) => {
+test("leaves a driver's email, name and id nowhere in a dump", async ({ server }) => {
   const { driver } = await useEveryFeature(server);
-  const personalValues = [driver.email, driver.name];
+  const personalValues = [driver.email, driver.name, driver.id];
   expect(await findInDump(server, personalValues)).toEqual(personalValues);
 
   await driver.call(deleteAccount);

@@ -98,7 +98,7 @@ end $$;
 
 create function app.reserve_dates(
   new_reservation_id uuid, request app.seat_request,
-  schedule_id uuid, weekdays int[], start_date date, end_date date
+  schedule_id uuid, weekdays int[], start_date date, end_date date, keep_seat boolean
 ) returns boolean
 language plpgsql as $$
 declare
@@ -114,6 +114,14 @@ begin
   into run_ids, skipped_dates, skip_reasons
   from app.list_booking_dates(schedule_id, request.rider_id, start_date, end_date)
   where extract(isodow from date)::int = any (weekdays);
+
+  -- A rider who already holds the dates can still ask to keep the seat beyond them.
+  if run_ids is null and keep_seat and 'already_held' = any (skip_reasons) then
+    insert into reservation (id, rider_id, source, skipped_dates, settled_at)
+    values (new_reservation_id, request.rider_id, 'rider', skipped_dates, get_current_time())
+    on conflict do nothing;
+    return found;
+  end if;
 
   -- A concurrent copy of this request may be what holds the dates.
   if run_ids is null and not exists (select from reservation where id = new_reservation_id) then

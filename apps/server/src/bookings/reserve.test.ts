@@ -215,6 +215,14 @@ test("rejects another route's stops", async ({ server, rider, route }) => {
   await expect(reservation).rejects.toMatchObject({ code: 'no_dates' });
 });
 
+test('keeps the seat beyond dates that the rider already holds', async ({ rider, route }) => {
+  await bookTrip(rider, route);
+
+  await reserveTrips(rider, route, { keep_seat: true });
+
+  expect(await rider.call(listUpcomingTrips)).toHaveLength(8);
+});
+
 test('requires a card', async ({ server, route }) => {
   const rider = await createRider(server, { card: null });
 

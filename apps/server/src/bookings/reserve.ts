@@ -18,7 +18,7 @@ async function insertBookings(
   const { is_new } = await db.queryOne<{ is_new: boolean }>(sql`
     select app.reserve_dates(
       ${body.id}, ${toSeatRequest(user.id, quote)},
-      ${body.schedule_id}, ${body.weekdays}, ${body.start_date}, ${body.end_date}
+      ${body.schedule_id}, ${body.weekdays}, ${body.start_date}, ${body.end_date}, ${body.keep_seat}
     ) as is_new`);
   return is_new;
 }

@@ -1,4 +1,4 @@
-import { setNotComing } from '@shuttle/domain/contract/not-coming';
+import { setNotComing } from '@shuttle/domain/contract/commute';
 import { getManifest } from '@shuttle/domain/contract/runs';
 import { expect } from 'vitest';
 import { createRider, getNotices } from '@shuttle/dev/testing/people';

@@ -1,13 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import * as contract from '@shuttle/domain/contract/commute';
-import { setNotComing } from '@shuttle/domain/contract/not-coming';
+import { loadTrip } from '../bookings/load-trips';
 import { sql } from '../database/database';
 import { defineRoute } from '../http/route';
 import { addAwayPeriod, previewAway, removeAwayPeriod } from './away';
 import { buildCalendar } from './calendar';
 import { loadCommute } from './load-commute';
 import { listAlternatives, moveTrip } from './move-trip';
-import { updateNotComing } from './not-coming';
 import { changeStandingDays, endStanding, resumeStanding } from './standing-reservation';
 import { joinWaitlist, leaveWaitlist } from './waitlist';
 
@@ -22,9 +21,13 @@ export const commuteRoutes = [
   defineRoute(contract.previewAway, ({ db, user, query }) => previewAway(db, user.id, query)),
   defineRoute(contract.addAwayPeriod, addAwayPeriod),
   defineRoute(contract.removeAwayPeriod, removeAwayPeriod),
-  defineRoute(setNotComing, updateNotComing),
   defineRoute(contract.joinWaitlist, joinWaitlist),
   defineRoute(contract.leaveWaitlist, leaveWaitlist),
+
+  defineRoute(contract.setNotComing, async ({ db, user, params, body }) => {
+    await db.query(sql`select app.set_not_coming(${params.id}, ${user.id}, ${body.is_not_coming})`);
+    return loadTrip(db, user.id, params.id);
+  }),
 
   defineRoute(contract.createCalendarFeed, async ({ db, user }) => {
     const token = randomBytes(32).toString('base64url');

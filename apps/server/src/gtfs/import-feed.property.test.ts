@@ -1,3 +1,4 @@
+import { formatTimeOfDay } from '@shuttle/domain/time-of-day';
 import { randomUUID } from 'node:crypto';
 import { createRider } from '@shuttle/dev/testing/people';
 import { bookTrip, reloadTrip } from '@shuttle/dev/testing/rides';
@@ -5,7 +6,6 @@ import { test } from '@shuttle/dev/testing/server-test';
 import fc from 'fast-check';
 import { expect } from 'vitest';
 import { sql } from '../database/database';
-import { formatTimeOfDay } from '../planner/output/format-values';
 import { getRowVersions, importTables } from './testing/import-tables';
 import { buildTables } from './testing/sample-feed';
 

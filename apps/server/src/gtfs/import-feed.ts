@@ -1,5 +1,5 @@
+import { formatCount } from '@shuttle/domain/format';
 import { sql, type Database, type Queryable } from '../database/database';
-import { formatCount } from '../planner/output/format-values';
 import type { Feed } from './feed/feed-types';
 import { classifyChange } from './plan/classify-change';
 import { identifyFeed } from './plan/identify-feed';

@@ -1,5 +1,7 @@
+import { formatCount } from '@shuttle/domain/format';
+import { formatTimeOfDay } from '@shuttle/domain/time-of-day';
 import Table from 'cli-table3';
-import { formatCount, formatTimeOfDay, formatWeekdays } from '../planner/output/format-values';
+import { formatWeekdayRange } from '../cli/format-weekday-range';
 import { groupBy } from './group-by';
 import type { ImportResult } from './import-feed';
 import { classifyChange, OUTCOMES } from './plan/classify-change';
@@ -91,7 +93,7 @@ function* describeOperatorEdits(route: RoutePlan): Generator<string> {
     if (imported.isWithdrawn) continue;
     if (!schedule.after.active) yield `${formatDeparture(route, schedule)}: stays inactive.`;
     if (minute_of_day !== imported.minuteOfDay || weekdays.join() !== imported.weekdays.join()) {
-      yield `${formatDeparture(route, schedule)}: the feed has ${formatTimeOfDay(imported.minuteOfDay)} on ${formatWeekdays(imported.weekdays) || 'single dates'}.`;
+      yield `${formatDeparture(route, schedule)}: the feed has ${formatTimeOfDay(imported.minuteOfDay)} on ${formatWeekdayRange(imported.weekdays) || 'single dates'}.`;
     }
   }
 }

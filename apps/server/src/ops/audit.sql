@@ -104,3 +104,17 @@ left join schedule on schedule.id = coalesce(run.schedule_id, edited.id)
 left join route on route.id = coalesce(schedule.route_id, edited.id)
 order by audit_log.id desc;
 comment on view ops.edit_history is 'The audit trail, latest first, with today''s name for each edited row.';
+
+-- At commit, so that it also covers the entries that the deletion itself causes.
+create function app.forget_audited_person() returns trigger
+language plpgsql as $$
+begin
+  update audit_log set row_id = nullif(row_id, old.id::text),
+    old_values = replace(old_values::text, old.id::text, 'deleted')::jsonb,
+    new_values = replace(new_values::text, old.id::text, 'deleted')::jsonb
+  where old.id::text in (row_id, old_values ->> 'driver_id', new_values ->> 'driver_id');
+  return null;
+end $$;
+
+create constraint trigger forget after delete on profile initially deferred
+  for each row execute function app.forget_audited_person();

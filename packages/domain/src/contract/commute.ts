@@ -150,6 +150,16 @@ export const moveTrip = defineEndpoint({
   response: trip,
 });
 
+export const setNotComing = defineEndpoint({
+  method: 'PUT',
+  path: '/bookings/:id/not-coming',
+  access: 'rider',
+  summary: 'After the cutoff, tell the driver not to wait, or take that back',
+  params: idParams,
+  body: z.object({ is_not_coming: z.boolean() }),
+  response: trip,
+});
+
 export const createCalendarFeed = defineEndpoint({
   method: 'PUT',
   path: '/me/calendar',

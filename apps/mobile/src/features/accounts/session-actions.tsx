@@ -1,9 +1,9 @@
 import { deleteAccount, signOut } from '@shuttle/domain/contract/accounts';
+import { formatCount } from '@shuttle/domain/format';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { callApi } from '../../api/client';
 import { endSession } from '../../api/session';
-import { formatCount } from '../../ui/format';
 import type { IconName } from '../../ui/icon';
 import { LinkRow } from '../../ui/list-row';
 import { ConfirmSheet } from '../../ui/sheet';

@@ -1,8 +1,8 @@
 import type { Trip } from '@shuttle/domain/contract/bookings';
+import { formatCount, formatDate } from '@shuttle/domain/format';
 import { router } from 'expo-router';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { formatCount, formatDate } from '../../ui/format';
 import { Detail } from '../../ui/text';
 import { useSearchDraft } from '../routes/search-draft';
 import { useLatestReservation, type ReturnSearch } from './latest-reservation';
@@ -14,6 +14,7 @@ function openReturnSearch(returnSearch: ReturnSearch): void {
 }
 
 function getTitle(trips: Trip[]): string {
+  if (trips.length === 0) return 'We will keep your seat';
   if (trips.some((trip) => trip.status === 'requested')) return 'Confirming your seats…';
   const confirmedCount = trips.filter((trip) => trip.status !== 'cancelled').length;
   return confirmedCount > 0

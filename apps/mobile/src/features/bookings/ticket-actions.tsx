@@ -1,13 +1,13 @@
 import { cancelTrip, type Trip } from '@shuttle/domain/contract/bookings';
-import { setNotComing } from '@shuttle/domain/contract/not-coming';
+import { setNotComing } from '@shuttle/domain/contract/commute';
 import { canTransitionBooking } from '@shuttle/domain/state-machines';
+import { formatDate } from '@shuttle/domain/format';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { callApi } from '../../api/client';
 import { useHasPassed } from '../../api/server-clock';
 import { Button } from '../../ui/button';
-import { formatDate } from '../../ui/format';
 import { Column, Row } from '../../ui/layout';
 import { ConfirmSheet } from '../../ui/sheet';
 import { Detail, ErrorText, Text } from '../../ui/text';

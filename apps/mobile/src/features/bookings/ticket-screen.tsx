@@ -1,5 +1,6 @@
 import type { Trip } from '@shuttle/domain/contract/bookings';
 import { formatMoney } from '@shuttle/domain/money';
+import { formatDate } from '@shuttle/domain/format';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
@@ -7,7 +8,6 @@ import { useAccount } from '../../api/session';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { LabelledFigure, Status } from '../../ui/figures';
-import { formatDate } from '../../ui/format';
 import { Board, Row, Rule } from '../../ui/layout';
 import { QueryFallback, SavedDataBanner } from '../../ui/query-state';
 import { Footer, Screen, ScrollArea } from '../../ui/screen';

@@ -1,8 +1,8 @@
 import type { Trip } from '@shuttle/domain/contract/bookings';
 import { formatMoney } from '@shuttle/domain/money';
+import { formatDate, formatStops } from '@shuttle/domain/format';
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { formatDate, formatStops } from '../../ui/format';
 import { TimetableRow } from '../../ui/timetable-row';
 import { getTripStatusStyle } from './trip-status';
 

@@ -7,6 +7,7 @@ import {
   removeAwayPeriod,
   type DateRange,
 } from '@shuttle/domain/contract/commute';
+import { formatCount, formatDate, formatStops } from '@shuttle/domain/format';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { callApi } from '../../api/client';
@@ -15,7 +16,6 @@ import { navigateBack } from '../../navigation/navigate';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { DateRangeFields } from '../../ui/date-range-fields';
-import { formatCount, formatDate, formatStops } from '../../ui/format';
 import { Column, Row, SectionHeading } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { QueryFallback } from '../../ui/query-state';

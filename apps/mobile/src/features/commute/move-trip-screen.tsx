@@ -1,6 +1,7 @@
 import type { Trip } from '@shuttle/domain/contract/bookings';
 import { listAlternatives, moveTrip, type Alternative } from '@shuttle/domain/contract/commute';
 import { formatMoney } from '@shuttle/domain/money';
+import { formatCount, formatDate, formatStops } from '@shuttle/domain/format';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -9,7 +10,6 @@ import { useRequestId } from '../../api/queries';
 import { refreshTopic } from '../../api/query-client';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { formatCount, formatDate, formatStops } from '../../ui/format';
 import { SectionHeading } from '../../ui/layout';
 import { QueryList } from '../../ui/query-list';
 import { QueryFallback } from '../../ui/query-state';

@@ -5,13 +5,13 @@ import {
   type StandingReservation,
 } from '@shuttle/domain/contract/commute';
 import { formatMoney } from '@shuttle/domain/money';
+import { formatStops, formatWeekdays } from '@shuttle/domain/format';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useApiMutation } from '../../api/queries';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { WeekdayChips } from '../../ui/chip';
-import { formatStops, formatWeekdays } from '../../ui/format';
 import { Column, Row } from '../../ui/layout';
 import { ScrollArea } from '../../ui/screen';
 import { ConfirmSheet, Sheet } from '../../ui/sheet';

@@ -1,10 +1,10 @@
 import { markNoticesRead, type Notice } from '@shuttle/domain/contract/notices';
+import { formatDate } from '@shuttle/domain/format';
 import { useApiMutation, usePagedQuery } from '../../api/queries';
 import { navigateBack } from '../../navigation/navigate';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Status } from '../../ui/figures';
-import { formatDate } from '../../ui/format';
 import { Column, Row, SectionHeading } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { QueryList } from '../../ui/query-list';

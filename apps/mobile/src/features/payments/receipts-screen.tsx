@@ -5,6 +5,7 @@ import {
   type Receipt,
 } from '@shuttle/domain/contract/payments';
 import { formatMoney } from '@shuttle/domain/money';
+import { formatDate, formatMonth, formatStops } from '@shuttle/domain/format';
 import { useMutation } from '@tanstack/react-query';
 import { callApi } from '../../api/client';
 import { usePagedQuery } from '../../api/queries';
@@ -12,7 +13,6 @@ import { exportCsvFile } from '../../platform/export-file';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Status } from '../../ui/figures';
-import { formatDate, formatMonth, formatStops } from '../../ui/format';
 import { Column, Row, SectionHeading } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { QueryList } from '../../ui/query-list';

@@ -1,9 +1,9 @@
 import { withdrawRouteRequest, type RouteRequest } from '@shuttle/domain/contract/requests';
+import { formatWeekdays } from '@shuttle/domain/format';
 import { router } from 'expo-router';
 import { useApiMutation } from '../../api/queries';
 import { Button } from '../../ui/button';
 import { Status, type StatusStyle } from '../../ui/figures';
-import { formatWeekdays } from '../../ui/format';
 import { Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Detail, ErrorText, Text } from '../../ui/text';

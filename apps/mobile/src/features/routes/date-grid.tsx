@@ -1,6 +1,6 @@
 import type { Availability } from '@shuttle/domain/contract/routes';
+import { formatDate } from '@shuttle/domain/format';
 import { StyleSheet } from 'react-native';
-import { formatDate } from '../../ui/format';
 import { Column, Row } from '../../ui/layout';
 import { Detail, Label } from '../../ui/text';
 import { MARGIN, usePalette } from '../../ui/theme';

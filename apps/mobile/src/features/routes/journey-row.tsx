@@ -1,12 +1,12 @@
 import type { Journey } from '@shuttle/domain/contract/routes';
 import { formatMoney } from '@shuttle/domain/money';
+import { toMinuteOfDay } from '@shuttle/domain/time-of-day';
 import { router } from 'expo-router';
 import { Pressable, StyleSheet, type PressableStateCallbackType } from 'react-native';
 import { TimeTile } from '../../ui/figures';
 import { Column, Row, Rule } from '../../ui/layout';
 import { Detail, Label, Text } from '../../ui/text';
 import { MARGIN, MIN_TARGET } from '../../ui/theme';
-import { toMinuteOfDay } from './clock-time';
 import { useSearchDraft } from './search-draft';
 
 const WORKING_DAY_MINUTES = 9 * 60;

@@ -1,13 +1,13 @@
 import type { Availability, Route } from '@shuttle/domain/contract/routes';
 import { formatMoney } from '@shuttle/domain/money';
 import type { Fare } from '@shuttle/domain/price';
+import { addMinutes } from '@shuttle/domain/time-of-day';
 import { StyleSheet } from 'react-native';
 import { LabelledFigure } from '../../ui/figures';
 import { Board, Row, Rule } from '../../ui/layout';
 import { LabelMarker, MapPanel } from '../../ui/map';
 import { Detail } from '../../ui/text';
 import { StopTimes } from '../bookings/stop-times';
-import { addMinutes } from './clock-time';
 import { useRouteLine } from './route-queries';
 import type { StopPair } from './stop-list';
 

@@ -1,11 +1,11 @@
 import type { Stop } from '@shuttle/domain/contract/routes';
+import { addMinutes } from '@shuttle/domain/time-of-day';
 import { useState } from 'react';
 import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { ScrollArea } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
 import { TimetableRow } from '../../ui/timetable-row';
-import { addMinutes } from './clock-time';
 
 export type StopPair = { pickup: Stop; dropoff: Stop };
 

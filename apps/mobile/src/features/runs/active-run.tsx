@@ -1,11 +1,11 @@
 import type { Manifest, RunStop } from '@shuttle/domain/contract/runs';
+import { formatCount } from '@shuttle/domain/format';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState } from 'react';
 import { useHasPassed } from '../../api/server-clock';
 import { openDirections } from '../../platform/directions';
 import { Button } from '../../ui/button';
 import { FlapFigure } from '../../ui/figures';
-import { formatCount } from '../../ui/format';
 import { Board, Column, Row, SectionHeading } from '../../ui/layout';
 import { Footer, ScrollArea } from '../../ui/screen';
 import { ConfirmSheet } from '../../ui/sheet';

@@ -1,8 +1,8 @@
 import type { Run } from '@shuttle/domain/contract/runs';
+import { formatCount, formatDate } from '@shuttle/domain/format';
 import { router } from 'expo-router';
 import { Button, IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { formatCount, formatDate } from '../../ui/format';
 import { SectionHeading } from '../../ui/layout';
 import { QueryList } from '../../ui/query-list';
 import { Screen } from '../../ui/screen';

@@ -1,9 +1,9 @@
 import type { ActionOutcome } from '@shuttle/domain/contract/runs';
+import { formatCount } from '@shuttle/domain/format';
 import { useConnectivity } from '../../api/connectivity';
 import { useServerTime } from '../../api/server-clock';
 import { useStoredValue } from '../../storage/stored-value';
 import { Banner } from '../../ui/banner';
-import { formatCount } from '../../ui/format';
 import { storedOutcomes, useQueuedActions, type QueuedAction } from './action-queue';
 
 // A banner that appeared during every normal upload would move the buttons under the driver's thumb.

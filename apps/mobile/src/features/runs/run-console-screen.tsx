@@ -1,5 +1,6 @@
 import type { Manifest } from '@shuttle/domain/contract/runs';
 import { canTransitionRun } from '@shuttle/domain/state-machines';
+import { formatDate } from '@shuttle/domain/format';
 import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useHasPassed } from '../../api/server-clock';
@@ -7,7 +8,6 @@ import { navigateBack } from '../../navigation/navigate';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { FlapFigure, LabelledFigure, Status } from '../../ui/figures';
-import { formatDate } from '../../ui/format';
 import { Board, Row } from '../../ui/layout';
 import { QueryFallback, SavedDataBanner } from '../../ui/query-state';
 import { Footer, Screen, ScrollArea } from '../../ui/screen';

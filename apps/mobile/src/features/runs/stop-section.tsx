@@ -29,7 +29,7 @@ function PassengerRow({
     <ListRow>
       <Row fill spread>
         <Column gap={2} style={{ flexGrow: 1, flexBasis: 120 }}>
-          <Text variant="title">{name}</Text>
+          <Text variant={isAtNextStop ? 'title' : 'body'}>{name}</Text>
           {status !== 'confirmed' && <Status {...BOOKING_STATUS_STYLES[status]} />}
           {status === 'confirmed' && passenger.is_not_coming && (
             <Status label="Not coming" tone="accent" />

@@ -53,6 +53,7 @@ function buildLineLayer(id: string, color: string, width: number) {
     id,
     type: 'line',
     source: ROUTE_SOURCE_ID,
+    filter: ['!', ['has', 'is_stop']],
     layout: { 'line-join': 'round', 'line-cap': 'round' },
     paint: { 'line-color': color, 'line-width': width },
   } satisfies LineLayerSpecification;

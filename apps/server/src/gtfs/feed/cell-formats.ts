@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parseDegrees } from '../../planner/input/parse-cells';
+import { parseDegrees } from '../../cli/parse-degrees';
 
 /** `parse` returns undefined for text that is invalid or ambiguous. */
 export type CellFormat<Value> = { expected: string; parse: (text: string) => Value | undefined };

@@ -1,4 +1,5 @@
-import { formatTimeOfDay, formatWeekdays } from '../../planner/output/format-values';
+import { formatTimeOfDay } from '@shuttle/domain/time-of-day';
+import { formatWeekdayRange } from '../../cli/format-weekday-range';
 import { groupBy } from '../group-by';
 import type { Assignment } from './assign-routes';
 
@@ -25,7 +26,8 @@ const QUALIFIERS: ((assignment: Assignment) => string)[] = [
   ({ pattern }) => `${pattern.stops.at(-1)!.offset_min} min`,
   ({ departures }) =>
     `${departures.length > 1 ? 'first at' : 'at'} ${formatTimeOfDay(departures[0]!.departure.minuteOfDay)}`,
-  ({ departures }) => formatWeekdays(departures[0]!.departure.calendar.weekdays) || 'special dates',
+  ({ departures }) =>
+    formatWeekdayRange(departures[0]!.departure.calendar.weekdays) || 'special dates',
 ];
 
 type Label = { assignment: Assignment; qualifiers: string[] };

@@ -1,5 +1,5 @@
+import { formatTimeOfDay } from '@shuttle/domain/time-of-day';
 import { sql, type Queryable } from '../../database/database';
-import { formatTimeOfDay } from '../../planner/output/format-values';
 import { hasRowUpdate } from '../plan/classify-change';
 import type { SchedulePlan } from '../plan/plan-types';
 import { IMPORTED_EXCEPTION_ID } from './exception-id';

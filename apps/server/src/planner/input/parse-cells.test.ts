@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { parseDegrees, parseTimeOfDay, parseWeekdays } from './parse-cells';
+import { parseDegrees } from '../../cli/parse-degrees';
+import { parseTimeOfDay, parseWeekdays } from './parse-cells';
 
 test.each(['-30.05', '-30,05', '−30.05', '-30.05°', '-3.005E+01'])('parses degrees %s', (text) => {
   expect(parseDegrees(text, 90)).toBe(-30.05);

@@ -15,16 +15,8 @@ const WEEKDAY_ALIASES = new Map([
   ['daily', 'mon-sun'],
 ]);
 
-const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 const TIME_PATTERN =
   /^(\d{1,2})(?:[:h]([0-5]\d)(?::[0-5]\d(?:\.\d+)?)?|h|(?=[ap]))(?:([ap])\.?m\.?)?$/;
-
-export function parseDegrees(text: string, maxDegrees: number): number | undefined {
-  const decimal = text.replace(',', '.').replace('−', '-').replace(/\s*°$/, '');
-  if (!DECIMAL_PATTERN.test(decimal)) return undefined;
-  const degrees = Number(decimal);
-  return Math.abs(degrees) <= maxDegrees ? degrees : undefined;
-}
 
 /** Returns the minute of the day. Seconds are dropped, which never makes a rider late. */
 export function parseTimeOfDay(text: string): number | undefined {

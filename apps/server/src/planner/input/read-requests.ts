@@ -4,7 +4,8 @@ import { isDeepStrictEqual } from 'node:util';
 import { InputError } from '../../cli/input-error';
 import { readCsv, type CsvRecord } from '../../cli/read-csv';
 import type { JourneyRequest } from '../plan-types';
-import { parseDegrees, parseTimeOfDay, parseWeekdays } from './parse-cells';
+import { parseDegrees } from '../../cli/parse-degrees';
+import { parseTimeOfDay, parseWeekdays } from './parse-cells';
 
 type CellFormat<Value> = { parse(text: string): Value | undefined; description: string };
 

@@ -1,8 +1,10 @@
 import { calculateFare } from '@shuttle/domain/price';
+import { formatCount } from '@shuttle/domain/format';
+import { formatTimeOfDay } from '@shuttle/domain/time-of-day';
 import type { Plan } from '../plan-routes';
 import type { PlanRules } from '../plan-rules';
 import type { Proposal } from '../plan-types';
-import { formatCount, formatTimeOfDay, formatWeekdays } from './format-values';
+import { formatWeekdayRange } from '../../cli/format-weekday-range';
 
 export type PlanReport = Plan & {
   rules: PlanRules;
@@ -49,7 +51,7 @@ function getRankingColumns({ proposalIds, rateCentsPerKm }: PlanReport): Ranking
     { title: 'Rank', formatCell: (_, index) => `${index + 1}` },
     ...idColumns,
     { title: 'Departs', formatCell: (proposal) => formatTimeOfDay(proposal.departMinutes) },
-    { title: 'Days', formatCell: (proposal) => formatWeekdays(proposal.weekdays) },
+    { title: 'Days', formatCell: (proposal) => formatWeekdayRange(proposal.weekdays) },
     { title: 'Stops', formatCell: (proposal) => `${proposal.stops.length}` },
     { title: 'Riders', formatCell: (proposal) => `${proposal.riders.length}` },
     { title: 'Km', formatCell: (proposal) => proposal.stops.at(-1)!.kmFromStart.toFixed(1) },

@@ -1,5 +1,5 @@
+import { formatTimeOfDay } from '@shuttle/domain/time-of-day';
 import type { Proposal } from '../plan-types';
-import { formatTimeOfDay } from './format-values';
 
 export function renderJson(proposals: Proposal[]): string {
   const routes = proposals.map((proposal) => ({

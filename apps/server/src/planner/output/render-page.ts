@@ -1,6 +1,8 @@
+import { formatCount } from '@shuttle/domain/format';
+import { formatTimeOfDay } from '@shuttle/domain/time-of-day';
 import escapeHtml from 'escape-html';
 import type { Proposal } from '../plan-types';
-import { formatCount, formatTimeOfDay, formatWeekdays } from './format-values';
+import { formatWeekdayRange } from '../../cli/format-weekday-range';
 import { PAGE_STYLES } from './page-styles';
 import {
   buildRanking,
@@ -43,7 +45,7 @@ function renderRanking(report: PlanReport): string {
 function formatRidersByWeekday({ weekdays, riders }: Proposal): string {
   const counts = weekdays.map((weekday) => {
     const riderCount = riders.filter((rider) => rider.weekdays.includes(weekday)).length;
-    return `${formatWeekdays([weekday])} ${riderCount}`;
+    return `${formatWeekdayRange([weekday])} ${riderCount}`;
   });
   return counts.join(', ');
 }
@@ -65,7 +67,7 @@ function renderProposal(proposal: Proposal, rank: number, proposalId: number | u
   ]);
   const facts = [
     formatTimeOfDay(departMinutes),
-    formatWeekdays(weekdays),
+    formatWeekdayRange(weekdays),
     formatCount(riders.length, 'rider'),
   ];
   return `<section id="rank-${rank}">
