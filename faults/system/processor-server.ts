@@ -34,16 +34,14 @@ export async function startProcessorServer() {
     await waitUntil(`a processor call reaches stage ${stage}`, () => isWithheld);
   }
 
-  const issuedReferences = new Set<string>();
   const app = fastify({ forceCloseConnections: true });
   app.post<{ Body: ChargeRequest }>('/', async ({ body }, reply) => {
     const { token, amount, currency, callerPid, idempotencyKey = randomUUID() } = body;
     if (interceptCall('before_debit', callerPid)) return reply.hijack();
 
     const result = await processor.charge(token, amount, { currency, idempotencyKey });
-    const isNewDebit = result.status === 'succeeded' && !issuedReferences.has(result.reference);
-    issuedReferences.add(result.reference);
-    if (isNewDebit && interceptCall('after_debit', callerPid)) return reply.hijack();
+    const isDebited = result.status === 'succeeded';
+    if (isDebited && interceptCall('after_debit', callerPid)) return reply.hijack();
     return result;
   });
 
