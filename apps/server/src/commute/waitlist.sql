@@ -47,6 +47,8 @@ begin
       -- This rider has a request of their own pending. The seat goes to the next.
       continue;
     end;
+    -- The caller may have made constraints immediate, and the seat is not confirmed yet.
+    set constraints announce_seats deferred;
     update waitlist_entry set is_served = true where id = entry.id;
     perform app.settle_reservations(array[reservation_id]);
   end loop;

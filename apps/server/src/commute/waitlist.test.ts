@@ -62,6 +62,19 @@ test('gives a freed seat to whoever has waited longest, and tells them', async (
   expect(await getWaitlist(second)).toMatchObject({ position: 1 });
 });
 
+test('announces a seat from a transaction with immediate constraints', async ({
+  server,
+  route,
+}) => {
+  await fillSeats(server, route, 1);
+  const waiting = await addWaitingRider(server, route);
+
+  await server.runAsOperator(`
+    begin; select ops.swap_van('${waiting.trip.run_id}', 2); set constraints all immediate; commit`);
+
+  expect(await getNotices(waiting, 'waitlist_seat')).toHaveLength(1);
+});
+
 test('serves the waitlist before a reservation that arrives as the seat is freed', async ({
   server,
   rider,
