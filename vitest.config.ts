@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{packages,apps/server,dev,bench,scripts}/**/*.test.ts'],
+    include: ['{packages,apps/server,dev,bench,faults,scripts}/**/*.test.ts'],
     globalSetup: ['dev/testing/create-template-database.ts'],
     // Each worker holds about ten of PostgreSQL's default 100 connections.
     maxWorkers: 3,

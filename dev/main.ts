@@ -2,6 +2,7 @@ import { FIX_INTERVAL_MS } from '@shuttle/domain/contract/tracking';
 import { readCliSettings } from '@shuttle/server/cli/cli-database';
 import { runEntryPoint } from '@shuttle/server/cli/run-entry-point';
 import closeWithGrace from 'close-with-grace';
+import { DEV_APP_DIRECTORY, preparePublicDirectory } from '../scripts/prepare-public-directory';
 import { seedDemo } from './demo/seed-demo';
 import { startSimulation } from './demo/simulation';
 import { listAppOrigins, readAddresses, requireFreePorts } from './launch/addresses';
@@ -37,6 +38,7 @@ await runEntryPoint(async () => {
   });
 
   console.log('Preparing the demo and bundling the app…');
+  await preparePublicDirectory(DEV_APP_DIRECTORY);
   const expoServer = startExpoServer(addresses);
   expoServer.onUnexpectedExit(() => {
     console.error(

@@ -128,3 +128,19 @@ test('polls for the van every 10 seconds without a socket', async ({
   await expect(page.getByRole('img', { name: /^1[78] min$/ })).toBeVisible();
   await expect(getText(page, 'Showing saved data')).toBeHidden();
 });
+
+test('keeps the typed email when the fonts arrive late', async ({ openApp }) => {
+  const heldRequests = [];
+  const page = await openApp(undefined, {
+    serviceWorkers: 'block',
+    prepare: (newPage) => newPage.route('**/*.ttf', (request) => heldRequests.push(request)),
+  });
+  await page.getByRole('textbox', { name: 'Email' }).fill('ana@example.com');
+  await expect.poll(() => heldRequests.length).toBe(3);
+
+  for (const request of heldRequests) await request.continue();
+  await page.evaluate(() => document.fonts.ready.then(() => new Promise(requestIdleCallback)));
+  await tapButton(page, 'Email me a code');
+
+  await expectText(page, 'We sent a 6-digit code');
+});

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 /** Only ends a run that is stuck, so it is far above what a loaded machine needs. */
 export const WAIT_TIMEOUT_MS = 120_000;
-export const POLL_INTERVAL_MS = 100;
+const POLL_INTERVAL_MS = 100;
 
 type Falsy = false | null | undefined;
 

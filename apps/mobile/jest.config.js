@@ -1,6 +1,7 @@
 function createProject(platform) {
   const babelOptions = {
     presets: ['babel-preset-expo'],
+    plugins: ['@babel/plugin-transform-dynamic-import'],
     caller: { name: 'metro', bundler: 'metro', platform },
   };
   return {
@@ -15,6 +16,11 @@ function createProject(platform) {
     },
     transformIgnorePatterns: ['/node_modules/(?!.*(react-native|expo|standard-navigation))'],
     clearMocks: true,
+    // Five minutes before the stored sample's run. React's scheduler needs the real task queues.
+    fakeTimers: {
+      now: Date.parse('2027-03-01T10:55:00Z'),
+      doNotFake: ['setImmediate', 'queueMicrotask', 'nextTick'],
+    },
   };
 }
 

@@ -1,15 +1,14 @@
-import { fileURLToPath } from 'node:url';
 import { execa } from 'execa';
+import { DEV_APP_DIRECTORY } from '../../scripts/prepare-public-directory';
 import type { Addresses } from './addresses';
 
-const APP_DIRECTORY = fileURLToPath(new URL('../app', import.meta.url));
 const STOP_TIMEOUT_MS = 2000;
 
 /** Starts the Expo dev server for dev/app. Only its errors and warnings reach the terminal. */
 export function startExpoServer({ apiPort, appPort, lanHosts }: Addresses) {
   const hostType = lanHosts.length > 0 ? 'lan' : 'localhost';
   const subprocess = execa('expo', ['start', '--port', String(appPort), '--host', hostType], {
-    cwd: APP_DIRECTORY,
+    cwd: DEV_APP_DIRECTORY,
     preferLocal: true,
     env: {
       EXPO_OFFLINE: '1',

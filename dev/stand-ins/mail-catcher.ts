@@ -17,7 +17,11 @@ export async function startMailCatcher(onMail?: (mail: CaughtMail) => void) {
     closeTimeout: 100,
     onConnect: (_session, callback) => callback(isAvailable ? undefined : new Error('Unavailable')),
     onData: async (stream, session, callback) => {
-      const { subject = '', text = '' } = await PostalMime.parse(await buffer(stream));
+      // The stream fails if the sender disconnects mid-message.
+      const message = await buffer(stream).catch(() => null);
+      if (!message) return;
+
+      const { subject = '', text = '' } = await PostalMime.parse(message);
       for (const { address } of session.envelope.rcptTo) {
         const mail = { to: address, subject, text };
         mails.push(mail);

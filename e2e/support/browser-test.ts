@@ -66,7 +66,7 @@ export const test = baseTest.extend<Fixtures>({
 
       const page = await context.newPage();
       await prepare?.(page);
-      await page.goto('/');
+      await page.goto('/', { waitUntil: 'domcontentloaded' });
       if (person) await signIn(page, server, person.email);
       return page;
     });

@@ -15,28 +15,29 @@ import { PaymentProviderContext } from './features/payments/provider-context';
 import { routeFiles } from './route-files';
 import { MAX_APP_WIDTH } from './ui/theme';
 
-export function Root({
-  payments,
-  children,
-}: {
-  payments?: AppPaymentProvider;
-  children?: ReactNode;
-}) {
-  const [areFontsLoaded, fontError] = useFonts({
+/** Holds its state apart from Root, because rendering ExpoRoot again resets every screen. */
+function FontLoader({ children }: { children: ReactNode }) {
+  const [isLoaded, error] = useFonts({
     Barlow_400Regular,
     Barlow_600SemiBold,
     ChivoMono_500Medium,
   });
-  useEffect(() => startServerClock(), []);
-
   // A browser redraws text when its font arrives; a phone does not.
-  if (Platform.OS !== 'web' && !areFontsLoaded && !fontError) return null;
+  return Platform.OS === 'web' || isLoaded || error ? children : null;
+}
+
+type Props = { payments?: AppPaymentProvider; children?: ReactNode };
+
+export function Root({ payments, children }: Props) {
+  useEffect(() => startServerClock(), []);
   return (
     <PaymentProviderContext value={payments}>
       <QueryClientProvider client={queryClient}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <View style={styles.column}>
-            <ExpoRoot context={routeFiles} />
+            <FontLoader>
+              <ExpoRoot context={routeFiles} />
+            </FontLoader>
           </View>
           <StatusBar style="light" />
           {children}

@@ -11,10 +11,10 @@ export function installStoredData(sectionName) {
   device.keychain.set('session-token', 'token');
 }
 
-/** Replaces fetch. `getResponse(path, body)` returns `{ status, body }`, or throws for no signal. */
+/** `getResponse(path, body)` returns `{ status, body }`, or throws for no signal. */
 export function connectServer(getResponse) {
   const requests = [];
-  global.fetch = async (url, init) => {
+  device.fetch = async (url, init) => {
     const request = { path: new URL(url).pathname, body: init.body && JSON.parse(init.body) };
     const { status = 200, body } = getResponse(request.path, request.body);
     requests.push(request);
@@ -33,10 +33,16 @@ export function disconnectServer() {
   });
 }
 
+function loadEntry() {
+  require('../src/register-app').registerApp({ apiUrl: 'https://shuttle.test' });
+  // Loading Expo installs its own fetch.
+  global.fetch = (url, init) => device.fetch(url, init);
+}
+
 /** Loads the entry file in a new module registry and renders nothing, as a headless start does. */
 export function launchHeadless() {
   jest.resetModules();
-  require('../src/register-app').registerApp({ apiUrl: 'https://shuttle.test' });
+  loadEntry();
   return {
     ...require('../src/api/session'),
     ...require('../src/features/runs/driver-actions'),
@@ -53,12 +59,13 @@ class UnreachableSocket {
 /** Starts the whole app as the phone would, and returns Testing Library for it. */
 export function launchApp() {
   jest.resetModules();
+  const library = require('@testing-library/react-native/pure');
   global.WebSocket = UnreachableSocket;
   const registerComponent = jest.spyOn(require('react-native').AppRegistry, 'registerComponent');
-  require('../src/register-app').registerApp({ apiUrl: 'https://shuttle.test' });
+  loadEntry();
 
   const [, getRootComponent] = registerComponent.mock.calls.findLast(([name]) => name === 'main');
-  const library = require('@testing-library/react-native/pure');
+
   library.configure({ asyncUtilTimeout: 30_000 });
   library.render(require('react').createElement(getRootComponent()));
   device.unmountApp = library.cleanup;

@@ -4,7 +4,7 @@
 afterEach(() => global.device.unmountApp?.());
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: new Date('2027-03-01T10:55:00Z') });
+  jest.useFakeTimers();
   global.device = {
     storage: new Map(),
     keychain: new Map(),
@@ -88,5 +88,14 @@ jest.mock('../src/route-files', () => {
   const directory = require('node:path').join(__dirname, '../src/app');
   const files = require('node:fs').readdirSync(directory, { recursive: true });
   const keys = () => files.filter((file) => file.endsWith('.tsx')).map((file) => `./${file}`);
-  return { routeFiles: Object.assign((key) => require(`${directory}/${key}`), { keys }) };
+  return { routeFiles: Object.assign((key) => require(`../src/app/${key}`), { keys }) };
+});
+
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  return {
+    ...actual,
+    __esModule: true,
+    default: { executionEnvironment: 'bare', expoConfig: require('../app.config') },
+  };
 });

@@ -2,22 +2,28 @@ import { FIX_INTERVAL_MS } from '@shuttle/domain/contract/tracking';
 import type { LatLng } from '@shuttle/domain/geo';
 import type { DeviceFix, FixHandler, LocationAccess } from './types';
 
+const POSITION_OPTIONS = { enableHighAccuracy: true, maximumAge: FIX_INTERVAL_MS };
+
 let handleFixes: FixHandler | undefined;
-let pollTimer: ReturnType<typeof setInterval> | undefined;
+let stopWatching: (() => void) | undefined;
+
+/** Stamped with the current time, because browsers disagree on the epoch of a position's own. */
+function toDeviceFix({ coords }: GeolocationPosition): DeviceFix {
+  return {
+    lat: coords.latitude,
+    lng: coords.longitude,
+    heading: coords.heading || null,
+    recordedAtMs: Date.now(),
+  };
+}
 
 function readFix(): Promise<DeviceFix> {
+  const options = { ...POSITION_OPTIONS, timeout: FIX_INTERVAL_MS };
   return new Promise((resolve, reject) => {
     navigator.geolocation.getCurrentPosition(
-      // The fix is fresh, and browsers disagree on the epoch of its own timestamp.
-      ({ coords }) =>
-        resolve({
-          lat: coords.latitude,
-          lng: coords.longitude,
-          heading: coords.heading || null,
-          recordedAtMs: Date.now(),
-        }),
+      (position) => resolve(toDeviceFix(position)),
       reject,
-      { enableHighAccuracy: true, maximumAge: 0, timeout: FIX_INTERVAL_MS },
+      options,
     );
   });
 }
@@ -42,18 +48,30 @@ export function defineLocationTask(onFixes: FixHandler): void {
   handleFixes = onFixes;
 }
 
-async function reportFix(): Promise<void> {
-  const fix = await readFix().catch(() => null);
-  await handleFixes?.(fix ? [fix] : []);
-}
-
-/** Polls, because watchPosition is silent while the van stands still. Works while the tab is open. */
+/** Works only while the tab is visible. */
 export async function startLocationUpdates(): Promise<void> {
-  clearInterval(pollTimer);
-  pollTimer = setInterval(reportFix, FIX_INTERVAL_MS);
-  void reportFix();
+  stopWatching?.();
+  let latestPosition: GeolocationPosition | null = null;
+
+  function reportPosition(position: GeolocationPosition | null): void {
+    // A hidden tab gets no updates, so its last position may no longer be true.
+    latestPosition = document.hidden ? null : position;
+    void handleFixes?.(latestPosition ? [toDeviceFix(latestPosition)] : []);
+  }
+
+  const watchId = navigator.geolocation.watchPosition(
+    reportPosition,
+    () => reportPosition(null),
+    POSITION_OPTIONS,
+  );
+  // watchPosition is silent while the van stands still.
+  const timer = setInterval(() => reportPosition(latestPosition), FIX_INTERVAL_MS);
+  stopWatching = () => {
+    navigator.geolocation.clearWatch(watchId);
+    clearInterval(timer);
+  };
 }
 
 export async function stopLocationUpdates(): Promise<void> {
-  clearInterval(pollTimer);
+  stopWatching?.();
 }

@@ -34,11 +34,11 @@ test('has a notification channel when it asks for permission, on Android only', 
 });
 
 test("opens a stop in the platform's own maps app", () => {
-  Linking.openURL.mockResolvedValueOnce(true);
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValueOnce(true);
 
   openDirections(POINTS[0]);
 
-  expect(Linking.openURL).toHaveBeenCalledWith(
+  expect(openUrl).toHaveBeenCalledWith(
     Platform.select({
       ios: 'https://maps.apple.com/?daddr=-30.1,-51.2',
       android: 'geo:-30.1,-51.2?q=-30.1,-51.2',
@@ -47,11 +47,12 @@ test("opens a stop in the platform's own maps app", () => {
 });
 
 test("links to the system's settings", () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings');
   render(<SettingsLink />);
 
   fireEvent.press(screen.getByRole('button', { name: 'Open settings' }));
 
-  expect(Linking.openSettings).toHaveBeenCalled();
+  expect(openSettings).toHaveBeenCalled();
 });
 
 test('keeps the route on a blank map when the style fails', () => {

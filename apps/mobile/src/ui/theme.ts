@@ -18,6 +18,7 @@ const LIGHT_GROUND = {
   accent: '#7A5200',
   positive: '#126B3A',
   negative: '#B3261E',
+  mapDimming: 0,
 };
 export type Palette = typeof LIGHT_GROUND;
 
@@ -34,6 +35,7 @@ const DARK_GROUND: Palette = {
   accent: AMBER,
   positive: '#5FD68F',
   negative: '#FF8A7D',
+  mapDimming: 0.45,
 };
 
 export const BOARD: Palette = {

@@ -6,7 +6,10 @@ const [ana, bia] = STORED_MANIFEST.passengers;
 const manifest = { ...STORED_MANIFEST, passengers: [ana, { ...bia, status: 'boarded' }] };
 const OTHER_TICKET_ID = '00000000-0000-4000-8000-0000000000ff';
 
-beforeEach(() => setApiUrl('https://shuttle.test'));
+beforeEach(() => {
+  setApiUrl('https://shuttle.test');
+  global.fetch = (url, init) => device.fetch(url, init);
+});
 
 test.each([
   ['boarded', ana.booking_id],

@@ -76,6 +76,12 @@ export const ROUTE_LAYERS = [
   } satisfies CircleLayerSpecification,
 ];
 
+/** Darkens the base map in the dark colour scheme. */
+export function buildDimmingLayer(opacity: number) {
+  const paint = { 'background-color': CHARCOAL, 'background-opacity': opacity };
+  return { id: 'shuttle-dimming', type: 'background' as const, paint };
+}
+
 /** Needs no network, so the line and markers draw when the tiles cannot be loaded. */
 export function buildBlankStyle(color: string) {
   return {

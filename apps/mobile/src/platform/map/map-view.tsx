@@ -5,6 +5,7 @@ import { usePalette } from '../../ui/theme';
 import type { MapViewProps } from '../types';
 import {
   buildBlankStyle,
+  buildDimmingLayer,
   buildRouteFeatures,
   FRAME_PADDING,
   getBounds,
@@ -21,7 +22,7 @@ export default function MapView({
   onCenterChange,
   children,
 }: MapViewProps) {
-  const { pressed } = usePalette();
+  const { pressed, mapDimming } = usePalette();
   const [hasStyleFailed, setHasStyleFailed] = useState(false);
   const features = useMemo(() => buildRouteFeatures(line, stops), [line, stops]);
   const bounds = useMemo(() => getBounds(framedPoints), [framedPoints]);
@@ -43,6 +44,7 @@ export default function MapView({
       attribution
     >
       <Camera bounds={bounds} padding={FRAME_PADDING} duration={0} />
+      <Layer {...buildDimmingLayer(mapDimming)} />
       <GeoJSONSource id={ROUTE_SOURCE_ID} data={features}>
         {ROUTE_LAYERS.map((layer) => (
           <Layer key={layer.id} {...layer} />

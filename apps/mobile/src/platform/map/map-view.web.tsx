@@ -5,6 +5,7 @@ import { usePalette } from '../../ui/theme';
 import type { MapViewProps } from '../types';
 import {
   buildBlankStyle,
+  buildDimmingLayer,
   buildRouteFeatures,
   FRAME_PADDING,
   getBounds,
@@ -24,7 +25,7 @@ export default function MapView({
   onCenterChange,
   children,
 }: MapViewProps) {
-  const blankColor = usePalette().pressed;
+  const { pressed: blankColor, mapDimming } = usePalette();
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<WebMap | null>(null);
   const reportCenter = useEffectEvent((movedMap: WebMap) => {
@@ -56,7 +57,7 @@ export default function MapView({
         ...style.sources,
         [ROUTE_SOURCE_ID]: { type: 'geojson', data: buildRouteFeatures(line, stops) },
       },
-      layers: [...style.layers, ...ROUTE_LAYERS],
+      layers: [...style.layers, buildDimmingLayer(mapDimming), ...ROUTE_LAYERS],
     });
     // The blank style draws the route at once, and stays if the real one cannot be fetched.
     const loadRealStyle = () =>
@@ -64,7 +65,7 @@ export default function MapView({
     map.once('style.load', loadRealStyle);
     map.setStyle(addRoute(buildBlankStyle(blankColor)), { diff: false });
     return () => void map.off('style.load', loadRealStyle);
-  }, [map, styleUrl, line, stops, blankColor]);
+  }, [map, styleUrl, line, stops, blankColor, mapDimming]);
 
   useEffect(() => {
     map?.fitBounds(getBounds(framedPoints), { padding: FRAME_PADDING, duration: 0 });
