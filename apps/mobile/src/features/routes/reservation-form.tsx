@@ -3,7 +3,7 @@ import { reservationDates } from '@shuttle/domain/contract/bookings';
 import type { Availability, Route, Schedule } from '@shuttle/domain/contract/routes';
 import { formatMoney } from '@shuttle/domain/money';
 import { calculateFare } from '@shuttle/domain/price';
-import { formatCount } from '@shuttle/domain/format';
+import { formatCount, formatDate } from '@shuttle/domain/format';
 import { addMinutes } from '@shuttle/domain/time-of-day';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -53,6 +53,13 @@ function getInitialChoices(props: Props) {
   };
 }
 
+/** Names a single full date. Several are counted here, and marked in the date grid. */
+function describeSelection(seatCount: number, [fullDate, ...otherFullDates]: string[]): string {
+  const trips = formatCount(seatCount, 'trip');
+  if (!fullDate) return trips;
+  return `${trips} · ${otherFullDates.length > 0 ? otherFullDates.length + 1 : formatDate(fullDate)} full`;
+}
+
 function DepartureChips({ route, schedule, pickup }: Props) {
   return (
     <Column gap={6}>
@@ -89,8 +96,8 @@ export function ReservationForm(props: Props) {
       choices.weekdays.includes(getWeekday(date)),
   );
   const bookableDates = dates.filter((date) => !date.skip_reason);
-  const seatCount = bookableDates.filter((date) => date.seats_left > 0).length;
-  const fullCount = bookableDates.length - seatCount;
+  const fullDates = bookableDates.filter((date) => date.seats_left === 0).map(({ date }) => date);
+  const seatCount = bookableDates.length - fullDates.length;
 
   function submitReservation() {
     const stopIds = { pickup_stop_id: pickup.id, dropoff_stop_id: dropoff.id };
@@ -148,9 +155,7 @@ export function ReservationForm(props: Props) {
       <Footer>
         <ErrorText message={reservation.errorMessage} />
         <Row spread aria-live="polite">
-          <Detail tone="text">
-            {formatCount(seatCount, 'trip') + (fullCount > 0 ? ` · ${fullCount} full` : '')}
-          </Detail>
+          <Detail tone="text">{describeSelection(seatCount, fullDates)}</Detail>
           <Text variant="figure">{`${formatMoney(seatCount * fare.price_cents, route.currency)} total`}</Text>
         </Row>
         <Button

@@ -4,9 +4,9 @@ import type { Fare } from '@shuttle/domain/price';
 import { addMinutes } from '@shuttle/domain/time-of-day';
 import { StyleSheet } from 'react-native';
 import { LabelledFigure } from '../../ui/figures';
-import { Board, Row, Rule } from '../../ui/layout';
+import { Board, Column, Row, Rule } from '../../ui/layout';
 import { LabelMarker, MapPanel } from '../../ui/map';
-import { Detail } from '../../ui/text';
+import { Detail, Label } from '../../ui/text';
 import { StopTimes } from '../bookings/stop-times';
 import { useRouteLine } from './route-queries';
 import type { StopPair } from './stop-list';
@@ -54,11 +54,17 @@ export function RouteOverview({ route, pickup, dropoff, departTime, fare, punctu
           />
           <LabelledFigure label="Per trip" value={formatMoney(fare.price_cents, route.currency)} />
         </Row>
-        {records.map((record) => (
-          <Detail key={record.stop_id}>
-            {`Within 5 minutes of the timetable at ${record.name} on ${record.on_time_count} of the last ${record.run_count} runs.`}
-          </Detail>
-        ))}
+        {records.length > 0 && (
+          <Column gap={2}>
+            <Label>Runs within 5 min of the timetable</Label>
+            {records.map((record) => (
+              <Row key={record.stop_id} accessible spread>
+                <Detail>{record.name}</Detail>
+                <Detail tone="text">{`${record.on_time_count} of the last ${record.run_count}`}</Detail>
+              </Row>
+            ))}
+          </Column>
+        )}
       </Board>
     </>
   );

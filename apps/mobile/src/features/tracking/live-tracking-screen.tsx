@@ -1,6 +1,8 @@
 import type { Trip } from '@shuttle/domain/contract/bookings';
 import type { Route } from '@shuttle/domain/contract/routes';
+import type { RouteLine } from '@shuttle/domain/tracking/route-line';
 import { router } from 'expo-router';
+import { useMemo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -17,21 +19,39 @@ import { Arrival } from './arrival';
 import { useIsTrackingEnabled } from './use-tracking';
 import { VanMarker } from './van-marker';
 
+/** The stretch that matters now: up to just past the pickup or, once aboard, the ride itself. */
+function selectFramedPoints(line: RouteLine, firstStopIndex: number, lastStopIndex: number) {
+  const startMeters = line.stopMeters[firstStopIndex] ?? 0;
+  const endMeters = line.stopMeters[lastStopIndex] ?? Infinity;
+  return line.points.filter((_, index) => {
+    const meters = line.pointMeters[index] ?? 0;
+    return meters >= startMeters && meters <= endMeters;
+  });
+}
+
 function TrackingMap({ trip, route }: { trip: Trip; route: Route }) {
   const line = useRouteLine(route);
-  const pickup = route.stops.find((stop) => stop.id === trip.pickup_stop_id);
-  const dropoff = route.stops.find((stop) => stop.id === trip.dropoff_stop_id);
+  const pickupIndex = route.stops.findIndex((stop) => stop.id === trip.pickup_stop_id);
+  const dropoffIndex = route.stops.findIndex((stop) => stop.id === trip.dropoff_stop_id);
+  const pickup = route.stops[pickupIndex];
+  const dropoff = route.stops[dropoffIndex];
+  const [firstIndex, lastIndex] =
+    trip.status === 'boarded' ? [pickupIndex, dropoffIndex] : [0, pickupIndex + 1];
+  const framedPoints = useMemo(
+    () => selectFramedPoints(line, firstIndex, lastIndex),
+    [line, firstIndex, lastIndex],
+  );
   return (
     <MapPanel
       style={styles.map}
       isInteractive
-      framedPoints={line.points}
+      framedPoints={framedPoints}
       line={line.points}
       stops={route.stops}
       unavailableText="The map is not available. The time above is still live."
     >
       {pickup && <LabelMarker point={pickup} label="Pickup" />}
-      {dropoff && <LabelMarker point={dropoff} label="Off" />}
+      {dropoff && <LabelMarker point={dropoff} label="Drop-off" />}
       <VanMarker runId={trip.run_id} line={line} />
     </MapPanel>
   );
