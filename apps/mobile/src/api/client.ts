@@ -20,11 +20,6 @@ export function getApiUrl(): string {
   return apiUrl;
 }
 
-/** True if the server has refused the request itself, so that repeating it cannot succeed. */
-export function isPermanentRefusal(error: unknown): error is ApiError {
-  return error instanceof ApiError && [400, 403, 404, 409].includes(error.status);
-}
-
 const sendRequest: Transport = async ({ path, ...request }) => {
   const controller = new AbortController();
   const timer = setTimeout(
@@ -34,9 +29,10 @@ const sendRequest: Transport = async ({ path, ...request }) => {
   try {
     const response = await fetch(apiUrl + path, { ...request, signal: controller.signal });
     const serverTime = response.headers.get(SERVER_TIME_HEADER);
-    if (serverTime) recordServerTime(Number(serverTime));
-    // Without the header, a proxy or a captive portal answered in the server's stead.
-    else throw new Error(`The response to ${path} has no ${SERVER_TIME_HEADER} header.`);
+    // Without the header, the answer is a proxy's or a captive portal's.
+    if (!serverTime)
+      throw new Error(`The response to ${path} has no ${SERVER_TIME_HEADER} header.`);
+    recordServerTime(Number(serverTime));
 
     const text = await response.text();
     useConnectivity.setState({ isServerReachable: true });

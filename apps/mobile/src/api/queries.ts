@@ -29,6 +29,11 @@ function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap((page) => page.items);
 }
 
+function selectFirstPage<Item>({ pages, pageParams }: InfiniteData<Item>): InfiniteData<Item> {
+  return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
+}
+
+/** Only the first page is stored, because a refresh fetches every loaded page in turn. */
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
   fetchPage: (query: { after?: string }) => Promise<Page<Item>>,
@@ -40,6 +45,7 @@ export function usePagedQuery<Item>(
     getNextPageParam: (page) => page.next,
     select: flattenPages,
     ...PERSISTED,
+    meta: { ...PERSISTED.meta, selectStoredData: selectFirstPage },
   });
 }
 

@@ -1,4 +1,4 @@
-import type { ApiError } from '@shuttle/domain/contract/errors';
+import { isPermanentRefusal, type ApiError } from '@shuttle/domain/contract/errors';
 import type { Topic } from '@shuttle/domain/contract/live';
 import { QueryClient } from '@tanstack/react-query';
 
@@ -7,14 +7,24 @@ declare module '@tanstack/react-query' {
     defaultError: ApiError;
     /** The topic says which server events make the query stale. */
     queryKey: readonly [Topic | 'device' | 'places', ...unknown[]];
-    queryMeta: { isPersisted?: boolean };
+    queryMeta: { isPersisted?: boolean; selectStoredData?: (data: never) => unknown };
   }
 }
+
+const RETRY_INTERVAL_MS = 15_000;
 
 export const queryClient = new QueryClient({
   defaultOptions: {
     // With 'always', a request without a connection fails at once. It never waits and fires later.
-    queries: { networkMode: 'always', refetchOnReconnect: true, retry: false, staleTime: 5000 },
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      staleTime: 5000,
+      // A failure shows at once, with saved data if there is any, and is retried in the background.
+      retry: false,
+      refetchInterval: ({ state: { error } }) =>
+        error !== null && !isPermanentRefusal(error) && RETRY_INTERVAL_MS,
+    },
     mutations: { networkMode: 'always' },
   },
 });

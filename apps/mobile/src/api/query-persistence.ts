@@ -35,7 +35,8 @@ export function persistQueries(): void {
     if (event.type === 'removed') deviceStorage.remove(key);
     if (event.type !== 'updated' || event.action.type !== 'success') return;
     try {
-      writeEntry(key, { queryKey, data: state.data } satisfies StoredQuery);
+      const data = meta.selectStoredData?.(state.data as never) ?? state.data;
+      writeEntry(key, { queryKey, data } satisfies StoredQuery);
     } catch (error) {
       // A browser's quota can be smaller than a large city's places. The data stays in memory.
       console.warn(`Could not store ${key}`, error);

@@ -76,7 +76,7 @@ export function Footer({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   hidden: { display: 'none' },
-  header: { minHeight: LARGE_TARGET, paddingHorizontal: 4 },
+  header: { minHeight: LARGE_TARGET, padding: 4 },
   rootTitle: { paddingLeft: MARGIN - 4 },
   footer: { paddingHorizontal: MARGIN, paddingVertical: 12 },
 });

@@ -16,3 +16,8 @@ export class ApiError extends Error {
     this.code = code;
   }
 }
+
+/** True if the server has refused the request itself, so that repeating it cannot succeed. */
+export function isPermanentRefusal(error: unknown): error is ApiError {
+  return error instanceof ApiError && [400, 403, 404, 409].includes(error.status);
+}

@@ -39,3 +39,18 @@ test('gives 0 just past a stop that is not yet departed', () => {
 test('adds the distance from the depot to the first stop', () => {
   expect(estimateAfter([createFix([0, 2500], -600)])).toEqual([360, 648, 1224]);
 });
+
+test('counts from where the van stands if its first fixes are mid-route', () => {
+  const fixes = [0, 100, 200, 300].map((seconds) => createFix([1000, 0], seconds));
+
+  expect(estimateAfter(fixes).at(-1)).toBe(12 * 60);
+});
+
+test('counts via the first stop while the van drives against the route', () => {
+  const fixes = simulateDrive([
+    [1500, 0],
+    [1000, 0],
+  ]);
+
+  expect(estimateAfter(fixes).at(-1)).toBe(1008);
+});

@@ -1,4 +1,6 @@
 import { getDistanceMeters } from '../geo';
+import { isDrivingAgainstLine, mayBeApproachingFirstStop } from './join-route';
+import { GPS_NOISE_METERS } from './match-line';
 import { getPointAtMeters, type RouteLine } from './route-line';
 import { TRAIL_MS } from './trail';
 import type { VanProgress } from './van-progress';
@@ -20,11 +22,25 @@ export function getApproachSeconds(line: RouteLine, progress: VanProgress): numb
   return meters / FALLBACK_METERS_PER_SECOND;
 }
 
+/** Where a van that has not joined the route yet is on the line, unless it is heading for the start. */
+function findProvisionalMeters(line: RouteLine, progress: VanProgress): number | undefined {
+  if (progress.trail.length > 0) return undefined;
+  return progress.joinCandidates.find(
+    (candidate) =>
+      !isDrivingAgainstLine(candidate) &&
+      !mayBeApproachingFirstStop(line, candidate) &&
+      candidate.offsetMeters <= GPS_NOISE_METERS,
+  )?.meters;
+}
+
 /** Per stop: the remaining distance divided by the average speed of the last 5 minutes. */
 export function getFormulaEtaSeconds(line: RouteLine, progress: VanProgress): number[] {
   const approachSeconds = getApproachSeconds(line, progress);
   const metersPerSecond = getMetersPerSecond(progress);
-  return line.stopMeters.map(
-    (meters) => approachSeconds + Math.max(0, meters - progress.meters) / metersPerSecond,
+  const provisionalMeters = findProvisionalMeters(line, progress) ?? Infinity;
+  return line.stopMeters.map((meters) =>
+    meters >= provisionalMeters
+      ? (meters - provisionalMeters) / metersPerSecond
+      : approachSeconds + Math.max(0, meters - progress.meters) / metersPerSecond,
   );
 }

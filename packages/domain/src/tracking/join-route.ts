@@ -4,7 +4,12 @@ import { getPointAtMeters, type RouteLine } from './route-line';
 import type { TrailPoint } from './trail';
 
 /** A part of the line that an off-route van has followed from `startMeters` to `meters`. */
-export type JoinCandidate = { startMeters: number; meters: number; offsetMeters: number };
+export type JoinCandidate = {
+  startMeters: number;
+  meters: number;
+  furthestMeters: number;
+  offsetMeters: number;
+};
 
 const MAX_CANDIDATE_COUNT = 4;
 
@@ -39,7 +44,8 @@ export function updateJoinCandidates(
         (candidate) => Math.abs(meters - candidate.meters) <= 2 * movedMeters + GPS_NOISE_METERS,
       );
       const startMeters = Math.min(meters, continued?.startMeters ?? meters);
-      return { startMeters, meters, offsetMeters };
+      const furthestMeters = Math.max(meters, continued?.furthestMeters ?? meters);
+      return { startMeters, meters, furthestMeters, offsetMeters };
     });
 }
 
@@ -56,6 +62,10 @@ export function findUnexpectedJoin(candidates: JoinCandidate[]) {
   return candidates.find(
     ({ startMeters, meters }) => meters - startMeters >= UNEXPECTED_JOIN_METERS,
   );
+}
+
+export function isDrivingAgainstLine({ meters, furthestMeters }: JoinCandidate): boolean {
+  return furthestMeters - meters > GPS_NOISE_METERS;
 }
 
 /** On a loop or a return leg, a late van may be following the line only to reach the first stop. */

@@ -19,7 +19,10 @@ type Props = { trip: Trip };
 function CancelSheet({ trip, onClose }: Props & { onClose: () => void }) {
   const cancellation = useMutation({
     mutationFn: () => callApi(cancelTrip, { params: { id: trip.id } }),
-    onSuccess: (cancelledTrip) => storeTrips([cancelledTrip]),
+    onSuccess: (cancelledTrip) => {
+      storeTrips([cancelledTrip]);
+      onClose();
+    },
   });
   return (
     <ConfirmSheet

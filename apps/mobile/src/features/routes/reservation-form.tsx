@@ -1,5 +1,5 @@
 import { addDays, getWeekday } from '@shuttle/domain/calendar-date';
-import { reservationDates } from '@shuttle/domain/contract/bookings';
+import { MAX_RESERVATION_DAYS, reservationDates } from '@shuttle/domain/contract/bookings';
 import type { Availability, Route, Schedule } from '@shuttle/domain/contract/routes';
 import { formatMoney } from '@shuttle/domain/money';
 import { calculateFare } from '@shuttle/domain/price';
@@ -99,6 +99,13 @@ export function ReservationForm(props: Props) {
   const fullDates = bookableDates.filter((date) => date.seats_left === 0).map(({ date }) => date);
   const seatCount = bookableDates.length - fullDates.length;
 
+  /** A kept seat books eight weeks at once, so the dates and the total must show them all. */
+  function changeKeepSeat(keep_seat: boolean) {
+    const lastKeptDate = addDays(availability.today, MAX_RESERVATION_DAYS - 1);
+    const isExtended = keep_seat && choices.end_date < lastKeptDate;
+    changeChoices({ keep_seat, end_date: isExtended ? lastKeptDate : choices.end_date });
+  }
+
   function submitReservation() {
     const stopIds = { pickup_stop_id: pickup.id, dropoff_stop_id: dropoff.id };
     reservation.reserve(
@@ -135,9 +142,9 @@ export function ReservationForm(props: Props) {
         <Rule />
         <SwitchRow
           title="Keep my seat"
-          detail="Carry on after the end date, always 8 weeks ahead, at this price. Stop any time."
+          detail="Always stay booked 8 weeks ahead, at this price. Stop any time."
           isOn={choices.keep_seat}
-          onChange={(keep_seat) => changeChoices({ keep_seat })}
+          onChange={changeKeepSeat}
         />
         <SectionHeading title="Seats left" />
         <DateGrid dates={dates} />

@@ -1,8 +1,9 @@
+import { isPermanentRefusal } from '@shuttle/domain/contract/errors';
 import { id as idSchema } from '@shuttle/domain/contract/fields';
 import { lookUpTicket, type Manifest } from '@shuttle/domain/contract/runs';
 import { canTransitionBooking } from '@shuttle/domain/state-machines';
 import { formatDate } from '@shuttle/domain/format';
-import { callApi, isPermanentRefusal } from '../../api/client';
+import { callApi } from '../../api/client';
 
 export type ScanResult = {
   kind: 'boarded' | 'already_boarded' | 'cancelled' | 'other_run' | 'not_a_ticket';

@@ -1,9 +1,10 @@
+import { isPermanentRefusal } from '@shuttle/domain/contract/errors';
 import {
   FIX_INTERVAL_MS,
   MAX_FIXES_PER_REQUEST,
   sendPositions,
 } from '@shuttle/domain/contract/tracking';
-import { callApi, isPermanentRefusal } from '../../api/client';
+import { callApi } from '../../api/client';
 import { getServerTimeMs } from '../../api/server-clock';
 import type { DeviceFix } from '../../platform/types';
 import { ACCOUNT_KEY_PREFIX } from '../../storage/device-storage';

@@ -1,6 +1,7 @@
+import { isPermanentRefusal } from '@shuttle/domain/contract/errors';
 import { getManifest, listRuns, type Manifest } from '@shuttle/domain/contract/runs';
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import { callApi, isPermanentRefusal } from '../../api/client';
+import { callApi } from '../../api/client';
 import { queryClient } from '../../api/query-client';
 import { PERSISTED } from '../../api/query-persistence';
 import { useQueuedActions } from './action-queue';

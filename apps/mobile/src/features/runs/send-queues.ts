@@ -1,9 +1,10 @@
+import { isPermanentRefusal } from '@shuttle/domain/contract/errors';
 import {
   MAX_ACTIONS_PER_REQUEST,
   sendDriverActions,
   type DriverAction,
 } from '@shuttle/domain/contract/runs';
-import { callApi, isPermanentRefusal } from '../../api/client';
+import { callApi } from '../../api/client';
 import { dequeueActions, getQueuedActions } from './action-queue';
 import { getRunIdsWithQueuedFixes, uploadFixBatch } from './fix-queue';
 import { storeManifest } from './run-queries';
