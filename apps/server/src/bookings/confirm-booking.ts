@@ -5,14 +5,14 @@ import type { Dependencies, JobRunner } from '../services';
 const BATCH_SIZE = 50;
 const CONFIRMATION_TIMEOUT_MS = 3000;
 
-export async function confirmBookings({ db }: Dependencies): Promise<boolean> {
+export async function confirmBookings({ db }: Pick<Dependencies, 'db'>): Promise<boolean> {
   const { settled_count } = await db.queryOne<{ settled_count: number }>(sql`
     select app.confirm_booking(${BATCH_SIZE}) as settled_count`);
   return settled_count === BATCH_SIZE;
 }
 
 /** Runs the confirm_booking job now, so that a response usually carries the outcome. */
-export async function waitForConfirmation(jobs: JobRunner): Promise<void> {
+export async function waitForConfirmation(jobs: Pick<JobRunner, 'run'>): Promise<void> {
   try {
     await pTimeout(jobs.run('confirm_booking'), { milliseconds: CONFIRMATION_TIMEOUT_MS });
   } catch {

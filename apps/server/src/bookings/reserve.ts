@@ -3,11 +3,14 @@ import { ApiError } from '@shuttle/domain/contract/errors';
 import { createStandingReservation } from '../commute/standing-reservation';
 import { sql, type Queryable } from '../database/database';
 import type { RequestContext } from '../http/route';
+import type { JobRunner } from '../services';
 import { waitForConfirmation } from './confirm-booking';
 import { loadReservation } from './load-trips';
 import { quoteFare, toSeatRequest, type Quote } from './quote-fare';
 
-type Context = RequestContext<typeof contract.reserveSeats>;
+type Context = Pick<RequestContext<typeof contract.reserveSeats>, 'db' | 'user' | 'body'> & {
+  jobs: Pick<JobRunner, 'run'>;
+};
 
 /** Returns false if a concurrent copy of the request has already inserted the bookings. */
 async function insertBookings(
