@@ -44,6 +44,11 @@ create table audit_log (
   old_values jsonb,
   new_values jsonb
 );
+create index on audit_log (row_id);
+create index audit_log_old_driver_idx on audit_log ((old_values ->> 'driver_id'))
+  where old_values ->> 'driver_id' is not null;
+create index audit_log_new_driver_idx on audit_log ((new_values ->> 'driver_id'))
+  where new_values ->> 'driver_id' is not null;
 comment on table audit_log is 'Edits to the service. Holds no personal data of riders.';
 comment on column audit_log.id is 'Increases with each edit.';
 comment on column audit_log.changed_at is 'When the edit was made.';

@@ -53,6 +53,7 @@ export async function startServer({
   /** Waits for requests and job passes in flight. */
   async function stop() {
     await app.close();
+    mailer.close();
     await db.close();
   }
 

@@ -4,9 +4,13 @@ import type { Settings } from '../settings';
 
 export type Mailer = {
   send: (mail: { to: string; subject: string; text: string }) => Promise<void>;
+  close: () => void;
 };
 
 const SMTP_TIMEOUT_MS = 8000;
+
+// Reusing a connection saves the greeting, TLS and login.
+const POOL_OPTIONS = { pool: true, maxConnections: 20, maxMessages: 1000, maxRequeues: 1 } as const;
 
 function isLoopback(host: string): boolean {
   return (
@@ -36,10 +40,11 @@ export function getTransportOptions(smtpUrl: string) {
 }
 
 export function createMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer {
-  const transport = createTransport(getTransportOptions(SMTP_URL));
+  const transport = createTransport({ ...getTransportOptions(SMTP_URL), ...POOL_OPTIONS });
   return {
     send: async (mail) => {
       await transport.sendMail({ ...mail, from: MAIL_FROM });
     },
+    close: () => transport.close(),
   };
 }

@@ -62,6 +62,20 @@ create trigger record_cancellations after update on booking
 
 create function app.announce_cancellations(booking_ids uuid[]) returns void
 language plpgsql as $$
+declare
+  -- A holiday cancels thousands of trips, and leaves none of them an alternative to search for.
+  service_dates date[] := array(
+    select date
+    from (
+      select distinct date, date::timestamp at time zone time_zone as starts_at
+      from run where id = any (array(select run_id from booking where id = any (booking_ids)))
+    ) day
+    where (
+      select true from run
+      where departs_at between starts_at and starts_at + interval '25 hours' and app.is_open_for_booking(run)
+      order by departs_at limit 1
+    )
+  );
 begin
   perform app.send_edit_notice(rider_id, 'trip_cancelled',
     case when count(*) = 1 then 'Trip cancelled' else count(*) || ' trips cancelled' end,
@@ -76,7 +90,8 @@ begin
         end,
         app.format_dates(array_agg(run.date))),
       'You will not be charged.',
-      app.describe_alternatives((array_agg(booking.id order by pickup_at))[1])),
+      case when array_agg(run.date) && service_dates
+        then app.describe_alternatives((array_agg(booking.id order by pickup_at))[1]) end),
     app.get_trips_link(array_agg(booking.id)))
   from booking
   join run on run.id = booking.run_id

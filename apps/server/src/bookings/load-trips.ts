@@ -30,18 +30,20 @@ export async function listPastTrips(db: Queryable, riderId: string, afterId: str
   );
 }
 
-export async function loadReservation(db: Queryable, riderId: string, reservationId: string) {
-  const reservations = await db.query<Reservation>(sql`
-    select
-      skipped_dates,
-      to_json(array(
-        select trip from app.trip
-        where trip.rider_id = reservation.rider_id
-          and trip.pickup_at > reservation.created_at
-          and trip.reservation_id = reservation.id
-        order by pickup_at
-      )) as trips
+export async function loadReservation(
+  db: Queryable,
+  riderId: string,
+  reservationId: string,
+): Promise<Reservation> {
+  // A reservation without trips has one row, whose trip columns are null.
+  const rows = await db.query<Pick<Reservation, 'skipped_dates'> & (Trip | { id: null })>(sql`
+    select skipped_dates, trip.*
     from reservation
-    where id = ${reservationId} and rider_id = ${riderId}`);
-  return requireFound(reservations, 'reservation');
+    left join app.trip on trip.rider_id = reservation.rider_id
+      and trip.pickup_at > reservation.created_at
+      and trip.reservation_id = reservation.id
+    where reservation.id = ${reservationId} and reservation.rider_id = ${riderId}
+    order by pickup_at`);
+  const { skipped_dates } = requireFound(rows, 'reservation');
+  return { skipped_dates, trips: rows.filter((row) => row.id !== null) };
 }

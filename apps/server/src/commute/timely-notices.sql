@@ -1,7 +1,12 @@
+create view app.imminent_run as
+select * from run
+where status in ('scheduled', 'in_progress') and departs_at <= get_current_time() + interval '90 minutes';
+
 -- Confirmed trips near their pickup, with the van's expected arrival if a fresh fix gives one.
 create view app.imminent_trip as
 select
   booking.id,
+  booking.run_id,
   booking.rider_id,
   booking.created_at,
   booking.pickup_at,
@@ -17,16 +22,13 @@ select
     then last_fix_at + (eta_seconds ->> booking.pickup_stop_id::text)::float8 * interval '1 second'
   end as expected_at,
   booking.pickup_at + delay_seconds * interval '1 second' as delayed_pickup_at
-from run
+from app.imminent_run run
 join booking on booking.run_id = run.id
 join profile on profile.id = booking.rider_id
 left join run_tracking on run_tracking.run_id = run.id
-where run.status in ('scheduled', 'in_progress')
-  and run.departs_at <= get_current_time() + interval '90 minutes'
-  and booking.status = 'confirmed'
-  and not booking.is_not_coming;
+where booking.status = 'confirmed' and not booking.is_not_coming;
 
-create function app.send_timely_notices() returns void
+create function app.send_timely_notices(run_ids uuid[]) returns void
 language plpgsql as $$
 declare
   now timestamptz := get_current_time();
@@ -35,12 +37,10 @@ declare
   reminder_at timestamptz;
   late_arrival_at timestamptz;
 begin
-  -- One server at a time; the others have nothing to add.
-  if not pg_try_advisory_xact_lock(hashtext('send_timely_notices')) then
-    return;
-  end if;
+  -- Two servers that insert the same notices at once could deadlock.
+  perform pg_advisory_xact_lock(hashtext('send_timely_notices'));
 
-  for trip in select * from app.imminent_trip loop
+  for trip in select * from app.imminent_trip where run_id = any (run_ids) loop
     link := app.get_trips_link(array[trip.id]);
     reminder_at := app.get_cancellation_deadline(trip.pickup_at) - interval '30 minutes';
 

@@ -2,11 +2,7 @@ import swagger from '@fastify/swagger';
 import type { Endpoint } from '@shuttle/domain/contract/endpoint';
 import { errorBody } from '@shuttle/domain/contract/errors';
 import type { FastifyInstance, FastifySchema } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 function describeSuccess({ response, contentType }: Endpoint) {
@@ -28,9 +24,15 @@ export function describeEndpoint(endpoint: Endpoint): FastifySchema & { 'x-acces
   };
 }
 
+/** Validates a response and drops its undeclared fields, with code generated for its schema. */
+function compileSerializer({ schema }: { schema: z.ZodType }) {
+  const compiledSchema = z.compile(schema);
+  return (response: unknown) => JSON.stringify(compiledSchema.parse(response));
+}
+
 export async function registerOpenApi(app: FastifyInstance): Promise<void> {
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
   await app.register(swagger, {
     transform: jsonSchemaTransform,
     openapi: {

@@ -1,7 +1,7 @@
 import { confirmBookings } from '../bookings/confirm-booking';
 import { refreshPrices } from '../commute/refresh-prices';
 import { renewStandingReservations } from '../commute/standing-reservation';
-import { sql } from '../database/database';
+import { sendTimelyNotices } from '../commute/timely-notices';
 import { readPushReceipts, sendPushes } from '../notices/deliver-pushes';
 import { collectCharges } from '../payments/collect-charges';
 import { closeOverdueRuns, generateRuns } from '../runs/maintain-runs';
@@ -14,10 +14,6 @@ type Job = {
   /** Resolves to true if more rows may be due. `signal` aborts when the server stops. */
   runBatch: (dependencies: Dependencies, signal: AbortSignal) => Promise<boolean | void>;
 };
-
-async function sendTimelyNotices({ db }: Dependencies): Promise<void> {
-  await db.query(sql`select app.send_timely_notices()`);
-}
 
 export const JOBS: Record<JobName, Job> = {
   confirm_booking: { intervalSeconds: 2, runBatch: confirmBookings },

@@ -3,7 +3,14 @@ create function app.send_notice(
   recipient_id uuid, kind text, title text, body text, link text, once_per text default null
 ) returns void
 language plpgsql as $$
+declare
+  notice_key text := kind || ':' || once_per;
 begin
+  -- Sweeps mostly repeat sent notices, and a lookup costs a fraction of a conflicting insert.
+  if exists (select from notice where user_id = recipient_id and deduplication_key = notice_key) then
+    return;
+  end if;
+
   insert into notice (user_id, kind, title, body, link, is_trip_change, deduplication_key, push_due_at)
   select
     recipient_id, kind, title, body, link,
@@ -11,7 +18,7 @@ begin
       'run_full', 'trip_cancelled', 'trip_changed', 'van_changed', 'waitlist_seat',
       'standing_paused', 'standing_resumed', 'price_rise', 'operator_message'
     ),
-    kind || ':' || once_per,
+    notice_key,
     case when exists (select from push_token where user_id = recipient_id) then get_current_time() end
   where recipient_id is not null
   on conflict do nothing;
