@@ -130,6 +130,6 @@ test.describe('after a declined charge', () => {
   test('"Pay now" says when the card is declined again', async () => {
     await tapButton(page, 'Pay now');
 
-    await expectText(page, 'The payment did not go through');
+    await expectText(page, 'Your bank has not approved the payment');
   });
 });

@@ -77,6 +77,7 @@ test.describe('commuting', { tag: '@commute' }, () => {
     await tapButton(page, 'Pickup at 08:06');
     await chooseDays(page, ['Mon']);
     await page.getByRole('switch', { name: /Keep my seat/ }).click();
+    await expectText(page, 'R$17.84 total');
     await tapButton(page, 'Reserve');
     const getWeeklyDates = (firstDate) =>
       Array.from({ length: 8 }, (_, week) => addDays(firstDate, 7 * week));

@@ -159,19 +159,39 @@ test('tells an early driver to wait', async ({ runPage: page }) => {
   await expectText(page.getByRole('region', { name: 'Next stop' }), 'Wait until 08:00');
 });
 
+test('undoes leaving a stop', async ({ runPage: page }) => {
+  const nextStop = page.getByRole('region', { name: 'Next stop' });
+  await tapButton(page, 'Leave stop');
+  await expect(nextStop).toContainText('Praça São João');
+
+  await tapButton(page, 'Previous stop');
+
+  await expect(nextStop).toContainText('Jardim Botânico');
+});
+
 test('lists unmarked riders before finishing', async ({ runPage: page }) => {
   await tapButton(page, 'Finish run');
 
   await expect(page.getByRole('dialog')).toContainText('counted as no-show: Ana Souza');
 });
 
-test('warns when fixes are not getting through', async ({ server, runPage: page }) => {
-  await page.context().clearPermissions();
+test('warns when fixes are not getting through', async ({
+  server,
+  rider,
+  driver,
+  route,
+  trip,
+  openApp,
+  expectedErrors,
+}) => {
+  expectedErrors.push(NETWORK_ERROR);
+  const page = await openApp(driver, { ...locateAt(route.stops[0]), serviceWorkers: 'block' });
+  await page.route('**/positions', (request) => request.abort());
+  await startFirstRun(page);
+  await expect.poll(() => reloadTrip(rider, trip)).toMatchObject({ run_status: 'in_progress' });
+
   server.clock.advance({ minutes: 1 });
   await page.reload();
-  server.clock.advance({ minutes: 1 });
-
-  await tapButton(page, 'Board Ana Souza');
 
   await expectText(page, "Riders can't see your van");
 });

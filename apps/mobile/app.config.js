@@ -24,6 +24,7 @@ module.exports = {
   web: { output: 'single' },
   plugins: [
     'expo-router',
+    'expo-background-task',
     '@maplibre/maplibre-react-native',
     '@react-native-community/datetimepicker',
     ['expo-notifications', { color: '#FFB81C' }],

@@ -49,6 +49,26 @@ test('switches off location sharing at launch when no run is in progress', async
   await waitFor(() => expect(device.locationOptions).toBeNull());
 });
 
+test('does not resume sharing for a forgotten run after a later one has finished', async () => {
+  installStoredData('driver');
+  const forgotten = {
+    ...STORED_MANIFEST,
+    status: 'in_progress',
+    started_at: '2027-03-01T08:00:00Z',
+  };
+  const finished = {
+    ...forgotten,
+    id: STORED_TRIP.id,
+    status: 'finished',
+    started_at: '2027-03-01T10:00:00Z',
+  };
+  connectServer((path) => (path === '/runs' ? { body: [forgotten, finished] } : { status: 503 }));
+
+  await launchApp().screen.findByText('Finished');
+
+  expect(device.locationOptions).toBeNull();
+});
+
 test('boards two riders when the camera reports one code five times and then another', async () => {
   installStoredData('driver');
   const app = launchApp();

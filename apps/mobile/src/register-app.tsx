@@ -6,6 +6,8 @@ import { setApiUrl } from './api/client';
 import { persistQueries } from './api/query-persistence';
 import { storedSession } from './api/session';
 import { handleDeviceFixes } from './features/runs/location-sharing';
+import { sendQueues } from './features/runs/send-queues';
+import { defineBackgroundUpload } from './platform/background-upload';
 import { getDefaultApiUrl, prepareHost } from './platform/host';
 import { defineLocationTask } from './platform/location';
 import { deleteToken } from './platform/token-store';
@@ -26,5 +28,6 @@ export function registerApp({ payments, overlay, apiUrl = getDefaultApiUrl() }: 
   if (!storedSession.get()) deleteToken();
   persistQueries();
   defineLocationTask(handleDeviceFixes);
+  defineBackgroundUpload(sendQueues);
   registerRootComponent(() => <Root payments={payments}>{overlay}</Root>);
 }

@@ -37,6 +37,7 @@ function loadEntry() {
   require('../src/register-app').registerApp({ apiUrl: 'https://shuttle.test' });
   // Loading Expo installs its own fetch.
   global.fetch = (url, init) => device.fetch(url, init);
+  global.WebSocket = ScriptedSocket;
 }
 
 /** Loads the entry file in a new module registry and renders nothing, as a headless start does. */
@@ -50,17 +51,39 @@ export function launchHeadless() {
   };
 }
 
-class UnreachableSocket {
-  addEventListener() {}
-  removeEventListener() {}
-  close() {}
+/** Stays connecting until a test emits its events. */
+class ScriptedSocket {
+  static OPEN = 1;
+  readyState = 0;
+  sentMessages = [];
+  listeners = {};
+
+  constructor() {
+    device.sockets.push(this);
+  }
+
+  addEventListener(type, listener) {
+    this.listeners[type] = listener;
+  }
+
+  emitEvent(type, message) {
+    if (type === 'open') this.readyState = ScriptedSocket.OPEN;
+    this.listeners[type]({ data: JSON.stringify(message) });
+  }
+
+  send(text) {
+    this.sentMessages.push(JSON.parse(text));
+  }
+
+  close() {
+    this.readyState = 3;
+  }
 }
 
 /** Starts the whole app as the phone would, and returns Testing Library for it. */
 export function launchApp() {
   jest.resetModules();
   const library = require('@testing-library/react-native/pure');
-  global.WebSocket = UnreachableSocket;
   const registerComponent = jest.spyOn(require('react-native').AppRegistry, 'registerComponent');
   loadEntry();
 
@@ -78,5 +101,5 @@ export function reportLocations(...offsetsSeconds) {
     timestamp: Date.now() + seconds * 1000,
     coords: { latitude: -30.1, longitude: -51.2, heading: -1 },
   }));
-  return device.locationTask({ data: { locations }, error: null });
+  return device.tasks['share-van-location']({ data: { locations }, error: null });
 }

@@ -11,7 +11,8 @@ beforeEach(() => {
     isKeychainLocked: false,
     locationPermission: { granted: true },
     isLocationEnabled: true,
-    locationTask: undefined,
+    tasks: {},
+    sockets: [],
     locationOptions: null,
   };
 });
@@ -43,7 +44,7 @@ jest.mock('expo-secure-store', () => ({
 }));
 
 jest.mock('expo-task-manager', () => ({
-  defineTask: (_name, task) => (global.device.locationTask = task),
+  defineTask: (name, task) => (global.device.tasks[name] = task),
   isTaskRegisteredAsync: async () => global.device.locationOptions !== null,
 }));
 
@@ -68,6 +69,12 @@ jest.mock('expo-notifications', () => ({
   dismissAllNotificationsAsync: jest.fn(),
 }));
 
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1 },
+  registerTaskAsync: async () => {},
+  unregisterTaskAsync: async () => {},
+}));
+
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: jest.fn() }) }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('@expo/metro-runtime', () => ({}));
@@ -88,7 +95,7 @@ jest.mock('../src/route-files', () => {
   const directory = require('node:path').join(__dirname, '../src/app');
   const files = require('node:fs').readdirSync(directory, { recursive: true });
   const keys = () => files.filter((file) => file.endsWith('.tsx')).map((file) => `./${file}`);
-  return { routeFiles: Object.assign((key) => require(`../src/app/${key}`), { keys }) };
+  return { routeFiles: Object.assign((key) => require('../src/app/' + key), { keys }) };
 });
 
 jest.mock('expo-constants', () => {

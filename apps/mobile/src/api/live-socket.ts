@@ -1,15 +1,14 @@
 import {
-  HEARTBEAT_INTERVAL_MS,
   LIVE_SOCKET_PATH,
   serverMessage,
   type ClientMessage,
   type ServerMessage,
 } from '@shuttle/domain/contract/live';
-import ReconnectingWebSocket from 'partysocket/ws';
 import { createStore } from 'zustand';
 import { readToken } from '../platform/token-store';
 import { getApiUrl } from './client';
 import { useConnectivity } from './connectivity';
+import { openReconnectingSocket } from './reconnecting-socket';
 
 const watchStore = createStore<{ watches: { runId: string }[] }>(() => ({ watches: [] }));
 
@@ -31,72 +30,48 @@ function setSocketReady(isSocketReady: boolean): void {
 
 /** Keeps an authenticated socket open until `close` is called. */
 export function openLiveSocket(onMessage: (message: ServerMessage) => void) {
-  const socket = new ReconnectingWebSocket(
-    getApiUrl().replace(/^http/, 'ws') + LIVE_SOCKET_PATH,
-    null,
-    {
-      // Random, so that the riders of a stopped server do not all reconnect at once.
-      minReconnectionDelay: 1000 + Math.random() * 4000,
-      maxReconnectionDelay: 10_000,
-      maxEnqueuedMessages: 0,
-    },
-  );
-  let isAwaitingPong = false;
+  const socket = openReconnectingSocket(getApiUrl().replace(/^http/, 'ws') + LIVE_SOCKET_PATH, {
+    onOpen: sendToken,
+    onMessage: receiveMessage,
+    onClose: () => setSocketReady(false),
+    sendHeartbeat: () => sendIfReady({ type: 'ping' }),
+  });
 
-  function sendMessage(message: ClientMessage): void {
-    socket.send(JSON.stringify(message));
+  function sendToken(): void {
+    try {
+      const message: ClientMessage = { type: 'authenticate', token: readToken() ?? '' };
+      socket.sendText(JSON.stringify(message));
+    } catch {
+      // The keychain is locked. The socket stays silent, so it is replaced.
+    }
+  }
+
+  function sendIfReady(message: ClientMessage): void {
+    if (useConnectivity.getState().isSocketReady) socket.sendText(JSON.stringify(message));
   }
 
   function sendWatchedRun(): void {
-    if (useConnectivity.getState().isSocketReady)
-      sendMessage({ type: 'watch', run_id: getWatchedRunId() });
+    sendIfReady({ type: 'watch', run_id: getWatchedRunId() });
   }
 
-  // A socket that dies in a tunnel reports nothing, so a missing pong is the only sign.
-  function checkHeartbeat(): void {
-    if (socket.readyState !== socket.OPEN) return;
-    if (isAwaitingPong) {
-      socket.reconnect();
-      return;
-    }
-    isAwaitingPong = true;
-    sendMessage({ type: 'ping' });
-  }
-
-  socket.addEventListener('open', () => {
-    isAwaitingPong = false;
-    try {
-      sendMessage({ type: 'authenticate', token: readToken() ?? '' });
-    } catch {
-      // The keychain is locked. The next heartbeat reconnects.
-      isAwaitingPong = true;
-    }
-  });
-  socket.addEventListener('close', () => setSocketReady(false));
-  socket.addEventListener('message', (event) => {
-    isAwaitingPong = false;
+  function receiveMessage(text: string): void {
     // A newer server may send message types that this version does not know.
-    const { data: message } = serverMessage.safeParse(JSON.parse(String(event.data)));
+    const { data: message } = serverMessage.safeParse(JSON.parse(text));
     if (message?.type === 'ready') {
       setSocketReady(true);
       sendWatchedRun();
     }
     if (message) onMessage(message);
-  });
+  }
 
-  const heartbeatTimer = setInterval(checkHeartbeat, HEARTBEAT_INTERVAL_MS);
   const unsubscribe = watchStore.subscribe((state, previousState) => {
     if (getWatchedRunId(state) !== getWatchedRunId(previousState)) sendWatchedRun();
   });
   return {
-    reconnectIfClosed: () => {
-      if (socket.readyState === socket.CLOSED) socket.reconnect();
-    },
+    connectIfClosed: socket.connectIfClosed,
     close: () => {
-      clearInterval(heartbeatTimer);
       unsubscribe();
       socket.close();
-      setSocketReady(false);
     },
   };
 }

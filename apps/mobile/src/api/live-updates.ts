@@ -33,12 +33,12 @@ export function startLiveUpdates(): () => void {
 
   const appStateListener = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
-    if (state === 'active') socket.reconnectIfClosed();
+    if (state === 'active') socket.connectIfClosed();
   });
   const networkListener = addNetworkStateListener(({ isConnected = true }) => {
     onlineManager.setOnline(isConnected);
     useConnectivity.setState({ isServerReachable: isConnected });
-    if (isConnected) socket.reconnectIfClosed();
+    if (isConnected) socket.connectIfClosed();
   });
 
   return () => {

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { getStage, storedSession } from '../api/session';
 import { SignedInEffects } from '../features/accounts/signed-in-effects';
 import { shareLocationFor } from '../features/runs/location-sharing';
+import { setBackgroundUploadEnabled } from '../platform/background-upload';
 import { useStoredValue } from '../storage/stored-value';
 
 /** When the stage changes, the router opens the first screen that is still allowed. */
@@ -10,6 +11,7 @@ export function RootNavigator() {
   const stage = getStage(useStoredValue(storedSession));
 
   useEffect(() => {
+    setBackgroundUploadEnabled(stage === 'driver');
     if (stage !== 'driver') void shareLocationFor(null);
   }, [stage]);
 

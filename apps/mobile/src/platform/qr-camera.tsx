@@ -1,6 +1,6 @@
 import { CameraView, useCameraPermissions } from 'expo-camera';
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useState } from 'react';
+import { AppState, StyleSheet } from 'react-native';
 import { EmptyState } from '../ui/empty-state';
 import { prepareQrDecoder } from './qr-decoder';
 import { SettingsLink } from './settings-link';
@@ -9,8 +9,14 @@ prepareQrDecoder();
 
 /** Reports each QR code in view, many times a second. Loaded on demand. */
 export default function QrCamera({ onCode }: { onCode: (text: string) => void }) {
-  const [permission] = useCameraPermissions({ request: true });
+  const [permission, , refreshPermission] = useCameraPermissions({ request: true });
   const [hasFailed, setHasFailed] = useState(false);
+  // The driver may come back from the system's settings with the permission granted.
+  useEffect(() => {
+    const listener = AppState.addEventListener('change', () => void refreshPermission());
+    return () => listener.remove();
+  }, [refreshPermission]);
+
   if (!permission) return null;
 
   if (!permission.granted || hasFailed) {

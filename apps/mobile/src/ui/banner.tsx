@@ -5,6 +5,7 @@ import { Icon, type IconName } from './icon';
 import { Column, Row } from './layout';
 import { Detail, Text } from './text';
 import { usePalette, type Tone } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 type Props = {
   title: string;
@@ -25,6 +26,7 @@ export function Banner({
   children,
 }: Props) {
   const palette = usePalette();
+  useAnnouncement(title);
   return (
     <Column
       role="status"

@@ -36,6 +36,7 @@ export function QueryList<Item extends { id: string }>({
         ListEmptyComponent={items ? emptyState : <QueryFallback query={query} />}
         ListFooterComponent={query.hasNextPage ? <QueryFallback query={query} /> : null}
         onEndReached={() => query.hasNextPage && query.fetchNextPage?.()}
+        keyboardShouldPersistTaps="handled"
         refreshing={isRefreshing}
         onRefresh={refreshList}
         tabIndex={Platform.OS === 'web' ? 0 : undefined}

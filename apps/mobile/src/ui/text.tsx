@@ -1,5 +1,6 @@
 import { Text as NativeText, type TextProps } from 'react-native';
 import { TYPE, usePalette, type Tone } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 type Props = TextProps & { variant?: keyof typeof TYPE; tone?: Tone };
 
@@ -23,6 +24,7 @@ export function Label(props: Props) {
 
 /** Renders nothing without a message, and is announced when one appears. */
 export function ErrorText({ message }: { message: string | null | undefined }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Text role="alert" aria-live="assertive" variant="detail" tone="negative">

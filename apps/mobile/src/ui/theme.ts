@@ -5,7 +5,7 @@ import { createFontStyle } from '../platform/font-style';
 export const AMBER = '#FFB81C';
 export const CHARCOAL = '#181B1F';
 
-const LIGHT_GROUND = {
+const LIGHT_PALETTE = {
   background: '#F5F5F2',
   raised: '#FFFFFF',
   pressed: '#E6E6E1',
@@ -20,9 +20,9 @@ const LIGHT_GROUND = {
   negative: '#B3261E',
   mapDimming: 0,
 };
-export type Palette = typeof LIGHT_GROUND;
+export type Palette = typeof LIGHT_PALETTE;
 
-const DARK_GROUND: Palette = {
+const DARK_PALETTE: Palette = {
   background: '#0B0C0E',
   raised: CHARCOAL,
   pressed: '#282C32',
@@ -39,7 +39,7 @@ const DARK_GROUND: Palette = {
 };
 
 export const BOARD: Palette = {
-  ...DARK_GROUND,
+  ...DARK_PALETTE,
   background: CHARCOAL,
   raised: '#282C32',
   pressed: '#363B42',
@@ -49,12 +49,12 @@ export const BOARD: Palette = {
 
 export type Tone = 'text' | 'muted' | 'accent' | 'positive' | 'negative';
 
-/** Set by a surface with its own palette. Null means the ground of the system's colour scheme. */
+/** Set by a surface with its own palette. Null means the palette of the system's colour scheme. */
 export const PaletteContext = createContext<Palette | null>(null);
 
 export function usePalette(): Palette {
-  const ground = useColorScheme() === 'dark' ? DARK_GROUND : LIGHT_GROUND;
-  return use(PaletteContext) ?? ground;
+  const systemPalette = useColorScheme() === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
+  return use(PaletteContext) ?? systemPalette;
 }
 
 export const MARGIN = 16;

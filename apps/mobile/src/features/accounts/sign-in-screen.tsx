@@ -2,8 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { CODE_LENGTH, requestCode, verifyCode } from '@shuttle/domain/contract/accounts';
 import type { ApiError } from '@shuttle/domain/contract/errors';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { BackHandler, Platform } from 'react-native';
 import { callApi } from '../../api/client';
 import { startSession } from '../../api/session';
 import { Button } from '../../ui/button';
@@ -77,6 +78,15 @@ function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmail: () =
     onSuccess: ({ token, account }) => startSession(token, account),
   });
   const submitForm = form.handleSubmit((body) => verification.mutate(body));
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      onChangeEmail();
+      return true;
+    });
+    return () => listener.remove();
+  }, [onChangeEmail]);
 
   return (
     <>

@@ -65,13 +65,13 @@ export function useReserve() {
     },
   });
 
-  function reserve(request: ReservationRequest, stops: StopPair): void {
+  function sendReservation(request: ReservationRequest, stops: StopPair): void {
     if (account?.card) mutation.mutate({ request, stops });
     else router.push('/payment?from=reserve');
   }
 
   return {
-    reserve,
+    sendReservation,
     isPending: mutation.isPending,
     isBlocked: account?.is_blocked,
     errorMessage: mutation.error?.message,

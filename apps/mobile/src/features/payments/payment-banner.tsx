@@ -1,3 +1,4 @@
+import type { Account } from '@shuttle/domain/contract/accounts';
 import { payOwedCharges } from '@shuttle/domain/contract/payments';
 import { formatMoney } from '@shuttle/domain/money';
 import { router } from 'expo-router';
@@ -8,11 +9,10 @@ import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { ErrorText } from '../../ui/text';
 
-/** Shows what a declined card has left unpaid. */
-export function PaymentBanner({ hasCardLink = true }: { hasCardLink?: boolean }) {
-  const account = useAccount();
+type Props = { hasCardLink?: boolean };
+
+function OwedAmountBanner({ account, hasCardLink = true }: Props & { account: Account }) {
   const payment = useApiMutation(payOwedCharges, 'charges');
-  if (!account?.owed_cents) return null;
 
   const owed = `You owe ${formatMoney(account.owed_cents, account.currency)}.`;
   return (
@@ -29,7 +29,7 @@ export function PaymentBanner({ hasCardLink = true }: { hasCardLink?: boolean })
       <ErrorText
         message={
           payment.isSuccess
-            ? 'The payment did not go through. Try another card.'
+            ? 'Your bank has not approved the payment. Check back soon, or try another card.'
             : payment.error?.message
         }
       />
@@ -44,4 +44,10 @@ export function PaymentBanner({ hasCardLink = true }: { hasCardLink?: boolean })
       </Row>
     </Banner>
   );
+}
+
+/** Shows what a declined card has left unpaid. */
+export function PaymentBanner(props: Props) {
+  const account = useAccount();
+  return account?.owed_cents ? <OwedAmountBanner account={account} {...props} /> : null;
 }

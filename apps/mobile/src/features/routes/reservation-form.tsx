@@ -1,5 +1,5 @@
-import { addDays, getWeekday } from '@shuttle/domain/calendar-date';
-import { MAX_RESERVATION_DAYS, reservationDates } from '@shuttle/domain/contract/bookings';
+import { getWeekday } from '@shuttle/domain/calendar-date';
+import { reservationDates } from '@shuttle/domain/contract/bookings';
 import type { Availability, Route, Schedule } from '@shuttle/domain/contract/routes';
 import { formatMoney } from '@shuttle/domain/money';
 import { calculateFare } from '@shuttle/domain/price';
@@ -8,50 +8,33 @@ import { addMinutes } from '@shuttle/domain/time-of-day';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Button } from '../../ui/button';
-import { Chip, WeekdayChips, WORKING_DAYS } from '../../ui/chip';
+import { Chip, WeekdayChips } from '../../ui/chip';
 import { DateRangeFields } from '../../ui/date-range-fields';
 import { Column, Row, Rule, SectionHeading } from '../../ui/layout';
 import { SwitchRow } from '../../ui/list-row';
+import { QueryFallback, type QueryState } from '../../ui/query-state';
 import { Footer, ScrollArea } from '../../ui/screen';
 import { Detail, ErrorText, Label, Text } from '../../ui/text';
 import { useReserve } from '../bookings/use-reserve';
 import { PaymentBanner } from '../payments/payment-banner';
 import { DateGrid } from './date-grid';
+import {
+  extendKeptSeat,
+  getInitialChoices,
+  getRunningDays,
+  type Choices,
+} from './reservation-choices';
 import { RouteOverview } from './route-overview';
-import { useSearchDraft } from './search-draft';
 import { StopList, type StopPair } from './stop-list';
-
-const DEFAULT_SPAN_DAYS = 14;
 
 type Props = StopPair & {
   route: Route;
   schedule: Schedule;
   availability: Availability;
+  /** Set while `availability` is still that of the previously chosen departure. */
+  pendingQuery?: QueryState;
   requestedDays?: number[];
 };
-
-function getRunningDays({ schedule, availability }: Props): number[] {
-  const runDays = availability.dates
-    .filter((date) => date.skip_reason !== 'not_running')
-    .map(({ date }) => getWeekday(date));
-  return [1, 2, 3, 4, 5, 6, 7].filter(
-    (day) => schedule.weekdays.includes(day) || runDays.includes(day),
-  );
-}
-
-function getInitialChoices(props: Props) {
-  const { today } = props.availability;
-  const returnPlan = props.requestedDays ? null : useSearchDraft.getState().returnPlan;
-  const runningDays = getRunningDays(props);
-  const preferredDays = props.requestedDays ?? returnPlan?.weekdays ?? WORKING_DAYS;
-  const weekdays = runningDays.filter((day) => preferredDays.includes(day));
-  return {
-    weekdays: weekdays.length > 0 ? weekdays : runningDays,
-    start_date: returnPlan?.start_date ?? today,
-    end_date: returnPlan?.end_date ?? addDays(today, DEFAULT_SPAN_DAYS - 1),
-    keep_seat: returnPlan?.keep_seat ?? false,
-  };
-}
 
 /** Names a single full date. Several are counted here, and marked in the date grid. */
 function describeSelection(seatCount: number, [fullDate, ...otherFullDates]: string[]): string {
@@ -80,10 +63,10 @@ function DepartureChips({ route, schedule, pickup }: Props) {
 }
 
 export function ReservationForm(props: Props) {
-  const { route, schedule, pickup, dropoff, availability } = props;
-  const [choices, setChoices] = useState(() => getInitialChoices(props));
-  const changeChoices = (changes: Partial<typeof choices>) =>
-    setChoices({ ...choices, ...changes });
+  const { route, schedule, pickup, dropoff, availability, pendingQuery } = props;
+  const [entered, setEntered] = useState(() => getInitialChoices(props));
+  const changeChoices = (changes: Partial<Choices>) => setEntered({ ...entered, ...changes });
+  const choices = extendKeptSeat(entered, availability.today);
   const reservation = useReserve();
 
   const fare = calculateFare(pickup, dropoff, route.rate_cents_per_km);
@@ -99,16 +82,9 @@ export function ReservationForm(props: Props) {
   const fullDates = bookableDates.filter((date) => date.seats_left === 0).map(({ date }) => date);
   const seatCount = bookableDates.length - fullDates.length;
 
-  /** A kept seat books eight weeks at once, so the dates and the total must show them all. */
-  function changeKeepSeat(keep_seat: boolean) {
-    const lastKeptDate = addDays(availability.today, MAX_RESERVATION_DAYS - 1);
-    const isExtended = keep_seat && choices.end_date < lastKeptDate;
-    changeChoices({ keep_seat, end_date: isExtended ? lastKeptDate : choices.end_date });
-  }
-
   function submitReservation() {
     const stopIds = { pickup_stop_id: pickup.id, dropoff_stop_id: dropoff.id };
-    reservation.reserve(
+    reservation.sendReservation(
       { ...choices, ...stopIds, schedule_id: schedule.id, expected_price_cents: fare.price_cents },
       { pickup, dropoff },
     );
@@ -144,10 +120,10 @@ export function ReservationForm(props: Props) {
           title="Keep my seat"
           detail="Always stay booked 8 weeks ahead, at this price. Stop any time."
           isOn={choices.keep_seat}
-          onChange={changeKeepSeat}
+          onChange={(keep_seat) => changeChoices({ keep_seat })}
         />
         <SectionHeading title="Seats left" />
-        <DateGrid dates={dates} />
+        {pendingQuery ? <QueryFallback query={pendingQuery} /> : <DateGrid dates={dates} />}
         <SectionHeading title="All stops · tap one to change yours" />
         <StopList
           stops={route.stops}
@@ -160,15 +136,17 @@ export function ReservationForm(props: Props) {
         />
       </ScrollArea>
       <Footer>
-        <ErrorText message={reservation.errorMessage} />
+        <ErrorText message={pendingQuery?.error?.message ?? reservation.errorMessage} />
         <Row spread aria-live="polite">
-          <Detail tone="text">{describeSelection(seatCount, fullDates)}</Detail>
+          <Detail tone="text">
+            {pendingQuery ? 'Checking seats…' : describeSelection(seatCount, fullDates)}
+          </Detail>
           <Text variant="figure">{`${formatMoney(seatCount * fare.price_cents, route.currency)} total`}</Text>
         </Row>
         <Button
           variant="primary"
           label="Reserve"
-          isDisabled={issue !== undefined || reservation.isBlocked}
+          isDisabled={Boolean(issue ?? pendingQuery) || reservation.isBlocked}
           isBusy={reservation.isPending}
           onPress={submitReservation}
         />

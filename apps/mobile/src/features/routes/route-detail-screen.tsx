@@ -1,5 +1,6 @@
 import type { Route } from '@shuttle/domain/contract/routes';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { QueryFallback, SavedDataBanner } from '../../ui/query-state';
@@ -33,6 +34,10 @@ export function RouteDetailScreen() {
   const selection = route.data && resolveSelection(route.data, params);
   const availability = useAvailabilityQuery(selection?.schedule.id ?? params.schedule);
 
+  // Keeps the form, and what was entered, on screen while another departure loads or fails to.
+  const [lastLoaded, setLastLoaded] = useState(availability.data);
+  if (availability.data && availability.data !== lastLoaded) setLastLoaded(availability.data);
+
   function renderContent() {
     if (!route.data) return <QueryFallback query={route} />;
     if (!selection) {
@@ -42,12 +47,13 @@ export function RouteDetailScreen() {
         </EmptyState>
       );
     }
-    if (!availability.data) return <QueryFallback query={availability} />;
+    if (!lastLoaded) return <QueryFallback query={availability} />;
     return (
       <ReservationForm
         {...selection}
         route={route.data}
-        availability={availability.data}
+        availability={lastLoaded}
+        pendingQuery={availability.data ? undefined : availability}
         requestedDays={params.weekdays?.split(',').map(Number)}
       />
     );

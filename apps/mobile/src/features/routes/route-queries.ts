@@ -2,7 +2,7 @@ import type { Trip } from '@shuttle/domain/contract/bookings';
 import { getAvailability, getRoute, listPlaces, type Route } from '@shuttle/domain/contract/routes';
 import { calculateFare } from '@shuttle/domain/price';
 import { buildRouteLine } from '@shuttle/domain/tracking/route-line';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { callApi } from '../../api/client';
 import { useConfigQuery } from '../../api/queries';
@@ -33,7 +33,6 @@ export function useAvailabilityQuery(scheduleId: string | undefined) {
     queryKey: ['bookings', 'availability', scheduleId],
     queryFn: () => callApi(getAvailability, { params: { id: scheduleId ?? '' } }),
     enabled: scheduleId !== undefined,
-    placeholderData: keepPreviousData,
   });
 }
 

@@ -1,7 +1,7 @@
 import type { Manifest, RunStop } from '@shuttle/domain/contract/runs';
 import { formatCount } from '@shuttle/domain/format';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useHasPassed } from '../../api/server-clock';
 import { openDirections } from '../../platform/directions';
 import { Button } from '../../ui/button';
@@ -15,7 +15,7 @@ import { finishRun } from './driver-actions';
 import { UploadGapBanner } from './location-banners';
 import { QueueBanners } from './queue-banners';
 import { ScannerSheet } from './scanner-sheet';
-import { recordDepartures, useNextStopIndex } from './stop-progress';
+import { setNextStopIndex, useNextStopIndex } from './stop-progress';
 import { listStopPassengers, StopSection } from './stop-section';
 
 type Props = { manifest: Manifest };
@@ -83,11 +83,13 @@ function FinishSheet({ manifest, onClose }: Props & { onClose: () => void }) {
   );
 }
 
-function StopGroup({ manifest, title, stops }: Props & { title: string; stops: RunStop[] }) {
+type StopGroupProps = Props & { title: string; stops: RunStop[]; headingAction?: ReactNode };
+
+function StopGroup({ manifest, title, stops, headingAction }: StopGroupProps) {
   if (stops.length === 0) return null;
   return (
     <>
-      <SectionHeading title={title} />
+      <SectionHeading title={title}>{headingAction}</SectionHeading>
       {stops.map((stop) => (
         <StopSection key={stop.id} manifest={manifest} stop={stop} />
       ))}
@@ -106,23 +108,32 @@ export function ActiveRun({ manifest }: Props) {
   return (
     <>
       <ScrollArea>
+        <QueueBanners />
+        <UploadGapBanner run={manifest} />
         {nextStop && (
           <>
             <NextStopBoard
               manifest={manifest}
               stop={nextStop}
-              onLeave={isLastStop ? undefined : () => recordDepartures(manifest.id, nextIndex + 1)}
+              onLeave={isLastStop ? undefined : () => setNextStopIndex(manifest.id, nextIndex + 1)}
             />
             <StopSection manifest={manifest} stop={nextStop} isNextStop />
           </>
         )}
-        <QueueBanners />
-        <UploadGapBanner run={manifest} />
+
         <StopGroup manifest={manifest} title="Then" stops={manifest.stops.slice(nextIndex + 1)} />
         <StopGroup
           manifest={manifest}
           title="Earlier stops"
           stops={manifest.stops.slice(0, nextIndex)}
+          headingAction={
+            <Button
+              variant="link"
+              icon="undo"
+              label="Previous stop"
+              onPress={() => setNextStopIndex(manifest.id, nextIndex - 1)}
+            />
+          }
         />
       </ScrollArea>
       <Footer>

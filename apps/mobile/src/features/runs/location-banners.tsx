@@ -1,6 +1,7 @@
 import type { Run } from '@shuttle/domain/contract/runs';
 import { FIX_INTERVAL_MS } from '@shuttle/domain/contract/tracking';
 import { useMutation } from '@tanstack/react-query';
+import { useConnectivity } from '../../api/connectivity';
 import { useServerTime } from '../../api/server-clock';
 import { SettingsLink } from '../../platform/settings-link';
 import type { LocationAccess } from '../../platform/types';
@@ -11,6 +12,8 @@ import { resumeLocationSharing } from './driver-actions';
 import { lastUploadMs } from './fix-queue';
 
 const MAX_UPLOAD_GAP_MS = 4.5 * FIX_INTERVAL_MS;
+
+const UPLOAD_GAP_TITLE = "Riders can't see your van";
 
 const ACCESS_INSTRUCTIONS = {
   denied: 'Allow location for this app, so that riders can see the van.',
@@ -40,15 +43,14 @@ export function UploadGapBanner({ run }: { run: Run }) {
   );
   const hasGap = useServerTime((nowMs) => nowMs - latestContactMs > MAX_UPLOAD_GAP_MS);
   const resumption = useMutation({ mutationFn: () => resumeLocationSharing(run.id) });
+  const isReachable = useConnectivity((state) => state.isServerReachable);
   if (!hasGap) return null;
+  // With no signal there is nothing for the driver to fix.
+  if (!isReachable) return <Banner icon="locate" title={UPLOAD_GAP_TITLE} />;
 
   return (
     <>
-      <Banner
-        icon="locate"
-        title="Riders can't see your van"
-        detail="Your location is not getting through."
-      >
+      <Banner icon="locate" title={UPLOAD_GAP_TITLE} detail="Your location is not getting through.">
         <Button label="Check location" isBusy={resumption.isPending} onPress={resumption.mutate} />
       </Banner>
       <LocationAccessBanner access={resumption.data} />

@@ -124,6 +124,19 @@ test('replays an offline run in order after a restart', async () => {
   expect(sent).toEqual(['start', 'no_show', 'boarded', 'fixes', 'finish']);
 });
 
+test('sends an offline Finish when the system wakes the app', async () => {
+  const app = await launchWithRunStarted();
+  disconnectServer();
+  await app.finishRun(RUN_ID);
+  await app.sendQueues();
+  launchHeadless();
+  const requests = connectServer(acceptRequest);
+
+  await device.tasks['send-driver-queues']();
+
+  expect(requests).toMatchObject([{ body: { actions: [{ type: 'finish' }] } }]);
+});
+
 test('stops a task that outlived Finish, and sends nothing', async () => {
   const app = await launchWithRunStarted();
   const { locationOptions } = device;

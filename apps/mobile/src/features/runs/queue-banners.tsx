@@ -59,7 +59,7 @@ export function QueueBanners() {
         <Banner
           icon="offline"
           title={`Not sent yet: ${describeQueue(queue)}`}
-          detail="Saved on this phone. Carry on; it sends when the signal is back."
+          detail="Saved on this phone. Keep the app open until it is sent."
         />
       )}
       {outcomes.map((outcome) => (

@@ -1,3 +1,4 @@
+import type { BookingStatus } from '@shuttle/domain/contract/fields';
 import type { Manifest } from '@shuttle/domain/contract/runs';
 import { buildRouteLine, type RouteLine } from '@shuttle/domain/tracking/route-line';
 import { advanceProgress, type VanProgress } from '@shuttle/domain/tracking/van-progress';
@@ -8,16 +9,13 @@ import { ACCOUNT_KEY_PREFIX } from '../../storage/device-storage';
 import { createStoredValue, useStoredValue } from '../../storage/stored-value';
 import { getManifestQuery } from './run-queries';
 
-const storedDepartures = createStoredValue(`${ACCOUNT_KEY_PREFIX}departed-stops`, {
+const storedNextStop = createStoredValue(`${ACCOUNT_KEY_PREFIX}next-stop`, {
   runId: '',
-  stopCount: 0,
+  stopIndex: 0,
 });
 
-/** Records that the van has left the first `stopCount` stops. */
-export function recordDepartures(runId: string, stopCount: number): void {
-  const stored = storedDepartures.get();
-  if (stored.runId !== runId || stopCount > stored.stopCount)
-    storedDepartures.set({ runId, stopCount });
+export function setNextStopIndex(runId: string, stopIndex: number): void {
+  storedNextStop.set({ runId, stopIndex });
 }
 
 let follower: { runId: string; line: RouteLine; progress: VanProgress | null } | undefined;
@@ -30,6 +28,7 @@ export function followFixes(runId: string, fixes: DeviceFix[]): void {
     follower = { runId, line: buildRouteLine(manifest.stops, manifest.shape), progress: null };
 
   const clockOffsetMs = getServerTimeMs() - Date.now();
+  const previousCount = follower.progress?.departedStopCount ?? 0;
   for (const fix of fixes) {
     const correctedFix = { ...fix, recordedAtMs: fix.recordedAtMs + clockOffsetMs };
     follower.progress = advanceProgress(
@@ -38,18 +37,26 @@ export function followFixes(runId: string, fixes: DeviceFix[]): void {
       correctedFix,
       Date.parse(manifest.departs_at),
     );
-    recordDepartures(runId, follower.progress.departedStopCount);
   }
+
+  // Only a new departure moves the stop, and only forward, so the driver's own choice holds.
+  const departedCount = follower.progress?.departedStopCount ?? 0;
+  const stored = storedNextStop.get();
+  const storedIndex = stored.runId === runId ? stored.stopIndex : 0;
+  if (departedCount > Math.max(previousCount, storedIndex)) setNextStopIndex(runId, departedCount);
 }
 
-/** On another phone, the furthest stop where someone boarded shows how far the run has come. */
-export function useNextStopIndex({ id, stops, passengers }: Manifest): number {
-  const departures = useStoredValue(storedDepartures);
-  const boardedIndexes = passengers
-    .filter((passenger) => passenger.status === 'boarded')
-    .map((passenger) => stops.findIndex((stop) => stop.id === passenger.pickup_stop_id));
-  return Math.min(
-    Math.max(departures.runId === id ? departures.stopCount : 0, ...boardedIndexes),
-    stops.length - 1,
-  );
+/** With nothing stored, as on another phone, the stops that have no rider left to mark are behind. */
+function inferNextStopIndex({ stops, passengers }: Manifest): number {
+  const listPickupIndexes = (status: BookingStatus) =>
+    passengers
+      .filter((passenger) => passenger.status === status)
+      .map((passenger) => stops.findIndex((stop) => stop.id === passenger.pickup_stop_id));
+  return Math.min(Math.max(0, ...listPickupIndexes('boarded')), ...listPickupIndexes('confirmed'));
+}
+
+export function useNextStopIndex(manifest: Manifest): number {
+  const stored = useStoredValue(storedNextStop);
+  const stopIndex = stored.runId === manifest.id ? stored.stopIndex : inferNextStopIndex(manifest);
+  return Math.min(stopIndex, manifest.stops.length - 1);
 }

@@ -9,12 +9,13 @@ import { sendQueues } from './send-queues';
 
 const RETRY_INTERVAL_MS = 5000;
 
+/** Only the latest started run counts, so finishing it never resumes sharing for a forgotten one. */
 function findActiveRunId(runs: Run[]): string | null {
   const getStartMs = (run: Run) => Date.parse(run.started_at ?? run.departs_at);
   const [latest] = runs
-    .filter((run) => run.status === 'in_progress')
+    .filter((run) => run.started_at !== null)
     .sort((first, second) => getStartMs(second) - getStartMs(first));
-  return latest?.id ?? null;
+  return latest?.status === 'in_progress' ? latest.id : null;
 }
 
 /** Keeps the day's passenger lists saved, the queues moving, and location sharing true to the runs. */
