@@ -14,6 +14,8 @@ export default defineConfig({
     ...PHONE,
     launchOptions: getLaunchOptions(),
     actionTimeout: 20_000,
+    // Caching the whole app slows each new device, so only the offline tests allow it.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
   },
 });

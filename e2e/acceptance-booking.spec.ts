@@ -126,7 +126,7 @@ test.describe('booking', { tag: '@acceptance' }, () => {
   test('7. a ticket opens in airplane mode', async ({ rider, route, openApp, expectedErrors }) => {
     expectedErrors.push(NETWORK_ERROR);
     await bookTrip(rider, route);
-    const page = await openApp(rider);
+    const page = await openApp(rider, { serviceWorkers: 'allow' });
     await openFirstTicket(page);
 
     await goOffline(page);

@@ -34,6 +34,8 @@ const test = browserTest.extend({
   },
 });
 
+test.use({ serviceWorkers: 'allow' });
+
 test("scans a rider's rendered ticket through the camera", async ({
   rider,
   driver,

@@ -20,6 +20,7 @@ import {
   tapDialogButton,
 } from './support/user-actions';
 
+test.use({ serviceWorkers: 'allow' });
 test.beforeEach(({ expectedErrors }) => void expectedErrors.push(NETWORK_ERROR));
 
 test('shows every upcoming ticket three days after a failed refresh', async ({

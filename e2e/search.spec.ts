@@ -69,7 +69,7 @@ test('draws the line and markers when the map style fails', async ({
   expectedErrors,
 }) => {
   expectedErrors.push(NETWORK_ERROR);
-  const page = await openApp(rider, { serviceWorkers: 'block' });
+  const page = await openApp(rider);
   await page.route('**/style.json', (request) => request.abort());
 
   await openRouteDetail(page, route);
