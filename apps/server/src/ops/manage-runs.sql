@@ -13,10 +13,12 @@ create function app.list_run_overlaps(until timestamptz, resource_keys text[] de
 returns table (run_id uuid, date date, resource text, other_run text)
 language sql stable
 begin atomic
-  with assignment as materialized (
+  with route_duration as materialized (select id as route_id, app.get_route_duration(id) as duration from route),
+  assignment as materialized (
     select id, date, departs_at, time_zone, route_id, resource, key,
-      tstzrange(departs_at, departs_at + app.get_route_duration(route_id)) as period
+      tstzrange(departs_at, departs_at + duration) as period
     from run
+    join route_duration using (route_id)
     cross join lateral (values ('driver', driver_id::text), ('van', vehicle_plate)) as used (resource, key)
     where status in ('scheduled', 'in_progress')
       and departs_at < until + interval '24 hours'

@@ -1,5 +1,5 @@
 create view ops.schedule_performance as
-with recent_run as materialized (
+with recent_run as not materialized (
   select id, schedule_id, seats_taken, vehicle_capacity
   from run
   where status = 'finished' and departs_at between get_current_time() - interval '28 days' and get_current_time() + interval '1 day'
