@@ -24,7 +24,7 @@ create function app.settle_reservations(reservation_ids uuid[]) returns void
 language plpgsql as $$
 declare
   run_ids uuid[] := array(
-    select booking.run_id
+    select distinct booking.run_id
     from reservation
     join booking on booking.rider_id = reservation.rider_id
       and booking.pickup_at > reservation.created_at

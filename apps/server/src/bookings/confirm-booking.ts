@@ -2,12 +2,15 @@ import pTimeout from 'p-timeout';
 import { sql } from '../database/database';
 import type { Dependencies, JobRunner } from '../services';
 
-const BATCH_SIZE = 50;
+const BATCH_SIZE = 100;
 const CONFIRMATION_TIMEOUT_MS = 3000;
 
 export async function confirmBookings({ db }: Pick<Dependencies, 'db'>): Promise<boolean> {
-  const { settled_count } = await db.queryOne<{ settled_count: number }>(sql`
-    select app.confirm_booking(${BATCH_SIZE}) as settled_count`);
+  // Queued behind new reservations, confirming would alternate with inserting and leave cores idle.
+  const { settled_count } = await db.queryOne<{ settled_count: number }>(
+    sql`select app.confirm_booking(${BATCH_SIZE}) as settled_count`,
+    { hasPriority: true },
+  );
   return settled_count === BATCH_SIZE;
 }
 

@@ -1,5 +1,11 @@
-import { getSavings, listPastTrips, listUpcomingTrips } from '@shuttle/domain/contract/bookings';
+import {
+  getSavings,
+  getTrip,
+  listPastTrips,
+  listUpcomingTrips,
+} from '@shuttle/domain/contract/bookings';
 import { expect } from 'vitest';
+import { sendCall } from '@shuttle/dev/testing/raw-client';
 import { bookTrip, driveTrip, reserveTrips } from '@shuttle/dev/testing/rides';
 import { createRoute } from '@shuttle/dev/testing/routes';
 import { test } from '@shuttle/dev/testing/server-test';
@@ -11,6 +17,24 @@ test('moves a completed trip from upcoming to past', async ({ server, rider, dri
   expect((await rider.call(listPastTrips, { query: {} })).items).toMatchObject([
     { status: 'completed' },
   ]);
+});
+
+test('lists an upcoming trip with exactly the fields and values of the trip itself', async ({
+  server,
+  rider,
+}) => {
+  const route = await createRoute(server, { name: 'leaves_at":"08:00+00:00' });
+  const { id } = await bookTrip(rider, route);
+  const { token } = rider;
+
+  const list = await sendCall(server, { endpoint: listUpcomingTrips, token, input: {} });
+
+  const single = await sendCall(server, { endpoint: getTrip, token, input: { params: { id } } });
+  expect(JSON.parse(list.text)).toEqual([JSON.parse(single.text)]);
+});
+
+test("writes a reservation's instants with Z", async ({ rider, route }) => {
+  expect((await bookTrip(rider, route)).pickup_at).toBe('2027-03-01T11:06:00Z');
 });
 
 test('pages past trips without gaps or repeats', async ({ server, rider }) => {

@@ -88,7 +88,7 @@ begin
     and dropoff_stop_id = request.dropoff_stop_id
     and is_bookable
   order by run_id
-  on conflict do nothing;
+  on conflict (run_id, rider_id, nullif(status = 'cancelled', true)) do nothing;
 
   if not found then
     perform app.refuse('no_dates', 'Nothing was booked: you already hold that seat, or the van is no longer available.');
@@ -106,14 +106,18 @@ declare
   skipped_dates jsonb;
   skip_reasons text[];
 begin
+  -- Materialized, or each use of skip_reason would look the rider's booking up again.
+  with chosen_date as materialized (
+    select * from app.list_booking_dates(schedule_id, request.rider_id, start_date, end_date)
+    where extract(isodow from date)::int = any (weekdays)
+  )
   select
     array_agg(run_id) filter (where skip_reason is null),
     jsonb_agg(jsonb_build_object('date', date, 'reason', skip_reason) order by date)
       filter (where skip_reason is not null),
     array_agg(skip_reason)
   into run_ids, skipped_dates, skip_reasons
-  from app.list_booking_dates(schedule_id, request.rider_id, start_date, end_date)
-  where extract(isodow from date)::int = any (weekdays);
+  from chosen_date;
 
   -- A rider who already holds the dates can still ask to keep the seat beyond them.
   if run_ids is null and keep_seat and 'already_held' = any (skip_reasons) then
@@ -123,7 +127,7 @@ begin
     return found;
   end if;
 
-  -- A concurrent copy of this request may be what holds the dates.
+  -- Another copy of this request may be what holds the dates.
   if run_ids is null and not exists (select from reservation where id = new_reservation_id) then
     perform app.refuse('no_dates', case
       when skip_reasons is null then 'None of the days you chose falls between those dates.'

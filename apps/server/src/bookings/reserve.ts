@@ -12,7 +12,7 @@ type Context = Pick<RequestContext<typeof contract.reserveSeats>, 'db' | 'user' 
   jobs: Pick<JobRunner, 'run'>;
 };
 
-/** Returns false if a concurrent copy of the request has already inserted the bookings. */
+/** Returns false if another copy of the request has already inserted the bookings. */
 async function insertBookings(
   db: Queryable,
   { user, body }: Context,
@@ -49,9 +49,14 @@ async function createReservation(context: Context): Promise<void> {
 
 export async function reserveSeats(context: Context): Promise<contract.Reservation> {
   const { db, jobs, user, body } = context;
-  // A repeated request gets the first result, even if the price or the date has changed since.
-  const [existing] = await db.query(sql`select true from reservation where id = ${body.id}`);
-  if (!existing) await createReservation(context);
+  try {
+    await createReservation(context);
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    // A repeated request gets the first result, even if the price or the date has changed since.
+    const [existing] = await db.query(sql`select true from reservation where id = ${body.id}`);
+    if (!existing) throw error;
+  }
 
   await waitForConfirmation(jobs);
   return loadReservation(db, user.id, body.id);

@@ -55,7 +55,8 @@ select
     from waitlist_entry entry
     where entry.run_id = booking.run_id
       and entry.rider_id = booking.rider_id
-      and app.is_open_for_booking(run)
+      -- Passing the outer run would build a copy of it for every trip in a list.
+      and (select app.is_open_for_booking(awaited) from run awaited where awaited.id = entry.run_id)
       and app.can_cancel_free(booking.pickup_at)
   ) end as waitlist
 from booking

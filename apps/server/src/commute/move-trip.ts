@@ -1,5 +1,6 @@
+import type { Trip } from '@shuttle/domain/contract/bookings';
 import type * as contract from '@shuttle/domain/contract/commute';
-import { loadReservation, loadTrip } from '../bookings/load-trips';
+import { loadTrip } from '../bookings/load-trips';
 import { quoteFare, toSeatRequest } from '../bookings/quote-fare';
 import { sql } from '../database/database';
 import { requireFound } from '../http/errors';
@@ -46,6 +47,7 @@ export async function moveTrip({
       sql`select app.move_booking(${params.id}, ${body.reservation_id}, ${request}, ${body.run_id})`,
     );
   }
-  const { trips } = await loadReservation(db, user.id, body.reservation_id);
+  const trips = await db.query<Trip>(sql`
+    select * from app.trip where rider_id = ${user.id} and reservation_id = ${body.reservation_id}`);
   return requireFound(trips, 'trip');
 }

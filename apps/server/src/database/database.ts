@@ -9,10 +9,15 @@ import {
 
 export { sql };
 
+type QueryOptions = {
+  /** Uses a connection kept for such statements, and so waits behind no request. */
+  hasPriority?: boolean;
+};
+
 export type Queryable = {
-  query: <Row = unknown>(statement: Sql) => Promise<Row[]>;
+  query: <Row = unknown>(statement: Sql, options?: QueryOptions) => Promise<Row[]>;
   /** Runs a statement that always returns a row. */
-  queryOne: <Row>(statement: Sql) => Promise<Row>;
+  queryOne: <Row>(statement: Sql, options?: QueryOptions) => Promise<Row>;
 };
 
 export type Database = Queryable & {
@@ -63,8 +68,8 @@ function getStatementName(text: string): string {
 }
 
 function createQueryable(query: Queryable['query']): Queryable {
-  async function queryOne<Row>(statement: Sql): Promise<Row> {
-    const [row] = await query<Row>(statement);
+  async function queryOne<Row>(statement: Sql, options?: QueryOptions): Promise<Row> {
+    const [row] = await query<Row>(statement, options);
     if (row === undefined) throw new Error(`Expected one row from: ${statement.text}`);
     return row;
   }
@@ -83,11 +88,7 @@ async function execute<Row>(client: pg.ClientBase, { text, values }: Sql): Promi
 /** A lost connection also rejects its pending query, which is where the error is handled. */
 export function ignoreConnectionError(): void {}
 
-export function createDatabase({
-  url,
-  poolSize = 10,
-  prepareConnection,
-}: DatabaseOptions): Database {
+function createPool(url: string, poolSize: number): pg.Pool {
   const pool = new pg.Pool({
     connectionString: url,
     max: poolSize,
@@ -100,8 +101,18 @@ export function createDatabase({
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
+  return pool;
+}
 
-  async function acquireClient(): Promise<pg.PoolClient> {
+export function createDatabase({
+  url,
+  poolSize = 10,
+  prepareConnection,
+}: DatabaseOptions): Database {
+  const sharedPool = createPool(url, poolSize);
+  const priorityPool = createPool(url, 1);
+
+  async function acquireClient(pool: pg.Pool): Promise<pg.PoolClient> {
     let client: pg.PoolClient | undefined;
     try {
       client = await pool.connect();
@@ -114,9 +125,12 @@ export function createDatabase({
   }
 
   // Console edits lock bookings before runs, the reverse of the server's order.
-  async function runWithClient<Result>(work: (client: pg.PoolClient) => Promise<Result>) {
+  async function runWithClient<Result>(
+    work: (client: pg.PoolClient) => Promise<Result>,
+    options?: QueryOptions,
+  ) {
     for (let retryCount = 0; ; retryCount++) {
-      const client = await acquireClient();
+      const client = await acquireClient(options?.hasPriority ? priorityPool : sharedPool);
       try {
         const result = await work(client);
         client.release();
@@ -148,8 +162,12 @@ export function createDatabase({
   }
 
   return {
-    ...createQueryable((statement) => runWithClient((client) => execute(client, statement))),
+    ...createQueryable((statement, options) =>
+      runWithClient((client) => execute(client, statement), options),
+    ),
     transaction,
-    close: () => pool.end(),
+    close: async () => {
+      await Promise.all([sharedPool.end(), priorityPool.end()]);
+    },
   };
 }

@@ -19,12 +19,13 @@ export type RequestContext<E extends Endpoint> = Services &
     getNetwork: () => string;
   };
 
-/** A response that is already validated and serialised, for a large one that is cached. */
+/** The JSON of a large `Value`, sent as it is. It must hold only the fields of the contract. */
 export class SerializedJson<Value> {
+  declare readonly valueType: Value;
   readonly bytes: Buffer;
 
-  constructor(value: Value) {
-    this.bytes = Buffer.from(JSON.stringify(value));
+  constructor(json: string) {
+    this.bytes = Buffer.from(json);
   }
 }
 

@@ -1,3 +1,4 @@
+import type { EndpointOutput } from '@shuttle/domain/contract/endpoint';
 import type * as contract from '@shuttle/domain/contract/routes';
 import { LRUCache } from 'lru-cache';
 import { sql, type Queryable } from '../database/database';
@@ -16,7 +17,9 @@ async function serializePlaces(db: Queryable, version: string) {
       select address, lat, lng, false from place
     ) places
     order by address, round(lat * 200), round(lng * 200), lat, lng`);
-  return new SerializedJson({ version, places });
+  return new SerializedJson<EndpointOutput<typeof contract.listPlaces>>(
+    JSON.stringify({ version, places }),
+  );
 }
 
 // A large city has tens of thousands of places, and every phone asks for the same list.
