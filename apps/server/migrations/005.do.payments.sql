@@ -37,6 +37,7 @@ create table charge (
     check ((status in ('succeeded', 'written_off')) = (settled_on is not null))
 );
 create index on charge (rider_id, billed_on);
+create index on charge (billed_on);
 create index charge_unpaid_idx on charge (rider_id) where settled_on is null;
 create index charge_due_idx on charge (next_attempt_at) where next_attempt_at is not null;
 create index charge_retry_idx on charge (rider_id) where is_retry_requested;

@@ -13,7 +13,8 @@ cross join lateral (values
 ) as problem (problem, applies, next_step)
 where applies
   and run.status in ('scheduled', 'in_progress')
-  and run.departs_at < get_current_time() + interval '3 days'
+  -- Without a lower bound, the planner expects a third of all runs.
+  and run.departs_at > '-infinity' and run.departs_at < get_current_time() + interval '3 days'
 union all
 select run_id, 'double-booked ' || resource, true,
   format('The %s is also on %s. Use ops.assign_driver.', resource, other_run)
