@@ -38,7 +38,7 @@ function toDatabase(transaction: Queryable): Database {
   const db: Database = {
     query: (statement) => enqueueQuery(() => transaction.query(statement)),
     queryOne: (statement) => enqueueQuery(() => transaction.queryOne(statement)),
-    transaction: (work) => work(db),
+    runTransaction: (work) => work(db),
     close: () => Promise.resolve(),
   };
   return db;
@@ -88,7 +88,7 @@ export function runDemoTransaction<Result>(
   server: LocalServer,
   work: (transaction: DemoTransaction) => Promise<Result>,
 ): Promise<Result> {
-  return server.db.transaction(async (transaction) => {
+  return server.db.runTransaction(async (transaction) => {
     await transaction.query(sql`select pg_advisory_xact_lock(hashtext('demo'))`);
     return work(await bindServer(server, toDatabase(transaction)));
   });

@@ -1,5 +1,5 @@
 import { createDatabaseIfMissing, runWithConnection } from '@shuttle/server/database/connect';
-import { migrate } from '@shuttle/server/database/migrate';
+import { migrateDatabase } from '@shuttle/server/database/migrate';
 import { LOCAL_ENVIRONMENT } from '../stand-ins/local-environment';
 
 type DatabaseSettings = { DATABASE_URL: string; TIME_ZONE?: string; CURRENCY?: string };
@@ -13,7 +13,7 @@ export async function prepareDatabase(
 ): Promise<Required<DatabaseSettings>> {
   const url = settings.DATABASE_URL;
   await createDatabaseIfMissing(url);
-  const { time_zone, currency } = await migrate(url, { skipUnchangedRoutines: true });
+  const { time_zone, currency } = await migrateDatabase(url, { skipUnchangedRoutines: true });
   const { rowCount: hasRoutes } = await runWithConnection(url, (client) =>
     client.query('select from route limit 1'),
   );

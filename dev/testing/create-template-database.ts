@@ -1,4 +1,4 @@
-import { migrate } from '@shuttle/server/database/migrate';
+import { migrateDatabase } from '@shuttle/server/database/migrate';
 import { LOCAL_ENVIRONMENT } from '../stand-ins/local-environment';
 import { createTemporaryDatabase } from './temporary-database';
 
@@ -6,7 +6,7 @@ import { createTemporaryDatabase } from './temporary-database';
 export default async function createTemplateDatabase() {
   const template = await createTemporaryDatabase();
   try {
-    await migrate(template.url, {
+    await migrateDatabase(template.url, {
       timeZone: LOCAL_ENVIRONMENT.TIME_ZONE,
       currency: LOCAL_ENVIRONMENT.CURRENCY,
     });

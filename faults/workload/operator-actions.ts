@@ -40,7 +40,7 @@ async function cancelBooking({ system, records }: TaskContext, run: Run): Promis
 async function swapVan({ system, records, random }: TaskContext, run: Run): Promise<boolean> {
   const capacity = random.pickInteger(10, 20);
   const plate = `SPARE${random.pickInteger(0, 999_999_999)}`;
-  const { passengers, waitlist } = await system.operatorDb.transaction(async (transaction) => {
+  const { passengers, waitlist } = await system.operatorDb.runTransaction(async (transaction) => {
     await transaction.query(sql`select ops.swap_van(${run.id}, ${capacity}, ${plate})`);
     return {
       passengers: await lockPassengers(transaction, run),
@@ -67,7 +67,7 @@ async function swapVan({ system, records, random }: TaskContext, run: Run): Prom
 
 export async function notifyRun({ system, records }: TaskContext, run: Run): Promise<boolean> {
   const message = `Message ${randomUUID()}`;
-  const passengers = await system.operatorDb.transaction(async (transaction) => {
+  const passengers = await system.operatorDb.runTransaction(async (transaction) => {
     const lockedPassengers = await lockPassengers(transaction, run);
     await transaction.query(sql`select ops.notify_run(${run.id}, ${message})`);
     return lockedPassengers;

@@ -123,16 +123,22 @@ comment on column booking.route_name is 'As on the ticket. Automatic.';
 create table run_action (
   run_id uuid not null references run on delete cascade,
   id uuid not null,
-  driver_id uuid not null references profile on delete cascade,
   outcome text not null,
   primary key (run_id, id)
 );
-create index on run_action (driver_id);
 comment on table run_action is 'Driver actions already received, so that a repeated one has no effect.';
 comment on column run_action.run_id is 'The run.';
 comment on column run_action.id is 'Chosen by the driver''s phone.';
-comment on column run_action.driver_id is 'Who sent it.';
 comment on column run_action.outcome is 'The first answer, which a repeat gets again.';
+
+create table replaced_driver (
+  driver_id uuid not null references profile on delete cascade,
+  run_id uuid not null references run on delete cascade,
+  primary key (run_id, driver_id)
+);
+comment on table replaced_driver is 'A driver taken off a run that they may have been driving, perhaps with no signal.';
+comment on column replaced_driver.driver_id is 'The former driver, whose queued marks are still kept.';
+comment on column replaced_driver.run_id is 'The run.';
 
 create table late_mark (
   booking_id uuid primary key references booking,

@@ -4,7 +4,7 @@ import { createMailer } from './accounts/mailer';
 import { buildApp } from './app';
 import { InputError } from './cli/input-error';
 import { createDatabase, type DatabaseOptions } from './database/database';
-import { migrate } from './database/migrate';
+import { migrateDatabase } from './database/migrate';
 import { createLogger } from './logger';
 import { createPushService } from './notices/push-service';
 import type { Clock } from './services';
@@ -35,7 +35,7 @@ export async function startServer({
   clock = Date.now,
   logger = createLogger(settings.LOG_LEVEL),
 }: ServerOptions) {
-  await migrate(settings.DATABASE_URL, {
+  await migrateDatabase(settings.DATABASE_URL, {
     timeZone: settings.TIME_ZONE,
     currency: settings.CURRENCY,
     skipUnchangedRoutines: true,

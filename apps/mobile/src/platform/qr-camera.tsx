@@ -2,10 +2,7 @@ import { CameraView, useCameraPermissions } from 'expo-camera';
 import { useEffect, useState } from 'react';
 import { AppState, StyleSheet } from 'react-native';
 import { EmptyState } from '../ui/empty-state';
-import { prepareQrDecoder } from './qr-decoder';
 import { SettingsLink } from './settings-link';
-
-prepareQrDecoder();
 
 /** Reports each QR code in view, many times a second. Loaded on demand. */
 export default function QrCamera({ onCode }: { onCode: (text: string) => void }) {

@@ -42,7 +42,7 @@ export async function limitUserAction(
 ): Promise<void> {
   const key = tokens.hash(action, user.id);
   const limits = [{ key, maxCount: maxPerHour, windowHours: 1 }];
-  await db.transaction(async (transaction) => {
+  await db.runTransaction(async (transaction) => {
     await requireWithinLimits(transaction, key, limits, 'Too many attempts. Try again in an hour.');
     await recordEvent(transaction, limits);
   });

@@ -41,7 +41,7 @@ function loadSession(db: Queryable, sessionId: string): Promise<Session | undefi
 }
 
 /** The session row and the profile's current role decide; the token only identifies them. */
-export async function authenticate(db: Queryable, claims: Claims): Promise<User> {
+export async function authenticateSession(db: Queryable, claims: Claims): Promise<User> {
   const session = await loadSession(db, claims.sid);
   if (!session) throw createUnauthenticatedError();
 

@@ -43,7 +43,7 @@ export async function sendSignInCode(context: RequestContext<typeof requestCode>
   const limits = buildLimits(tokens, 'code_request', email, network);
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
 
-  const undoEvent = await db.transaction(async (transaction) => {
+  const undoEvent = await db.runTransaction(async (transaction) => {
     await requireWithinLimits(
       transaction,
       emailHash,
@@ -88,7 +88,7 @@ export async function exchangeSignInCode(context: RequestContext<typeof verifyCo
   const network = context.getNetwork();
   const limits = buildLimits(tokens, 'wrong_code', email, network);
 
-  const claims = await db.transaction(async (transaction) => {
+  const claims = await db.runTransaction(async (transaction) => {
     await requireWithinLimits(
       transaction,
       emailHash,

@@ -41,7 +41,7 @@ async function createReservation(context: Context): Promise<void> {
     await insertBookings(db, context, quote);
     return;
   }
-  await db.transaction(async (transaction) => {
+  await db.runTransaction(async (transaction) => {
     const isNew = await insertBookings(transaction, context, quote);
     if (isNew) await createStandingReservation(transaction, { ...body, rider_id: user.id }, quote);
   });

@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 import { createDatabaseIfMissing } from '../database/connect';
-import { migrate } from '../database/migrate';
+import { migrateDatabase } from '../database/migrate';
 import { createImportGtfsCommand } from '../gtfs/import-gtfs-command';
 import { createPlanRoutesCommand } from '../planner/plan-routes-command';
 import { loadOpenRequests, saveProposals } from '../requests/plan-store';
@@ -17,7 +17,10 @@ program
   .action(async () => {
     const { DATABASE_URL, TIME_ZONE, CURRENCY } = readCliSettings();
     await createDatabaseIfMissing(DATABASE_URL);
-    const deployment = await migrate(DATABASE_URL, { timeZone: TIME_ZONE, currency: CURRENCY });
+    const deployment = await migrateDatabase(DATABASE_URL, {
+      timeZone: TIME_ZONE,
+      currency: CURRENCY,
+    });
     console.log(
       `The database is up to date, with TIME_ZONE=${deployment.time_zone} and CURRENCY=${deployment.currency}.`,
     );

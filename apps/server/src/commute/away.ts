@@ -31,7 +31,7 @@ export async function addAwayPeriod(context: RequestContext<typeof contract.addA
   const { db, user, body } = context;
   await limitUserAction(context, 'away', MAX_AWAY_PERIODS_PER_HOUR);
 
-  return db.transaction(async (transaction): Promise<contract.AwayOutcome> => {
+  return db.runTransaction(async (transaction): Promise<contract.AwayOutcome> => {
     // Renewals and waitlist offers in flight finish first, so that their bookings are cancelled too.
     await transaction.query(
       sql`select from standing_reservation where rider_id = ${user.id} for update`,

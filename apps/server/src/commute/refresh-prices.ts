@@ -58,7 +58,7 @@ async function serveWaitlists(db: Queryable): Promise<void> {
 }
 
 export async function refreshPrices({ db }: Dependencies): Promise<boolean> {
-  const riderCount = await db.transaction(repriceRiders);
+  const riderCount = await db.runTransaction(repriceRiders);
   await serveWaitlists(db);
   return riderCount === RIDER_BATCH_SIZE;
 }

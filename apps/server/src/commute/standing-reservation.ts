@@ -59,7 +59,7 @@ export async function changeStandingDays(
   context: RequestContext<typeof contract.changeStandingDays>,
 ) {
   const { db, jobs, user, params, body } = context;
-  await db.transaction(async (transaction) => {
+  await db.runTransaction(async (transaction) => {
     const locked = await transaction.query<{ weekdays: number[] }>(sql`
       select weekdays from standing_reservation where id = ${params.id} and rider_id = ${user.id} for update`);
     const droppedDays = requireFound(locked, NOUN).weekdays.filter(

@@ -38,7 +38,7 @@ test('reads a view whose columns a migration has changed', async () => {
 test('reports a lock timeout as a temporary failure', async () => {
   const db = await openDatabase();
 
-  const error = await db.transaction(async (holder) => {
+  const error = await db.runTransaction(async (holder) => {
     await holder.query(sql`select pg_advisory_xact_lock(1)`);
     return db
       .query(sql`select set_config('lock_timeout', '1ms', true), pg_advisory_xact_lock(1)`)

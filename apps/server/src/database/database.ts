@@ -22,7 +22,7 @@ export type Queryable = {
 
 export type Database = Queryable & {
   /** Runs `work` again after a deadlock or a migration, so it must have no effect outside the database. */
-  transaction: <Result>(work: (transaction: Queryable) => Promise<Result>) => Promise<Result>;
+  runTransaction: <Result>(work: (transaction: Queryable) => Promise<Result>) => Promise<Result>;
   close: () => Promise<void>;
 };
 
@@ -76,7 +76,7 @@ function createQueryable(query: Queryable['query']): Queryable {
   return { query, queryOne };
 }
 
-async function execute<Row>(client: pg.ClientBase, { text, values }: Sql): Promise<Row[]> {
+async function executeStatement<Row>(client: pg.ClientBase, { text, values }: Sql): Promise<Row[]> {
   try {
     const result = await client.query({ name: getStatementName(text), text, values });
     return result.rows as Row[];
@@ -147,15 +147,17 @@ export function createDatabase({
     }
   }
 
-  function transaction<Result>(work: (transaction: Queryable) => Promise<Result>) {
+  function runTransaction<Result>(work: (transaction: Queryable) => Promise<Result>) {
     return runWithClient(async (client) => {
-      await execute(client, sql`begin`);
+      await executeStatement(client, sql`begin`);
       try {
-        const result = await work(createQueryable((statement) => execute(client, statement)));
-        await execute(client, sql`commit`);
+        const result = await work(
+          createQueryable((statement) => executeStatement(client, statement)),
+        );
+        await executeStatement(client, sql`commit`);
         return result;
       } catch (error) {
-        await execute(client, sql`rollback`);
+        await executeStatement(client, sql`rollback`);
         throw error;
       }
     });
@@ -163,9 +165,9 @@ export function createDatabase({
 
   return {
     ...createQueryable((statement, options) =>
-      runWithClient((client) => execute(client, statement), options),
+      runWithClient((client) => executeStatement(client, statement), options),
     ),
-    transaction,
+    runTransaction,
     close: async () => {
       await Promise.all([sharedPool.end(), priorityPool.end()]);
     },

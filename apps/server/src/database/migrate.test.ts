@@ -12,7 +12,7 @@ import { createTemporaryDatabase } from '@shuttle/dev/testing/temporary-database
 import { startTestServer } from '@shuttle/dev/testing/test-server';
 import { SERVER_DIRECTORY } from '../paths';
 import { runWithConnection } from './connect';
-import { migrate } from './migrate';
+import { migrateDatabase } from './migrate';
 import { ROUTINE_FILES } from './routine-files';
 
 function runAsOwner(server, text) {
@@ -54,7 +54,7 @@ test('changes no row, grant or default of a populated database', async ({
   );
   const dumpBefore = await dumpDatabase(DATABASE_URL);
 
-  await migrate(DATABASE_URL, { timeZone: TIME_ZONE, currency: CURRENCY });
+  await migrateDatabase(DATABASE_URL, { timeZone: TIME_ZONE, currency: CURRENCY });
 
   expect(await dumpDatabase(DATABASE_URL)).toBe(dumpBefore);
 });
@@ -62,7 +62,7 @@ test('changes no row, grant or default of a populated database', async ({
 test('restores a routine that was dropped', async ({ server }) => {
   await runAsOwner(server, 'drop view ops.today_board cascade');
 
-  await migrate(server.settings.DATABASE_URL);
+  await migrateDatabase(server.settings.DATABASE_URL);
 
   expect(await server.runAsOperator('table ops.today_board')).toEqual([]);
 });
@@ -73,7 +73,9 @@ test('skips a grant on a view that the release no longer has', async ({ server }
     'create view ops.retired as select 1; grant select on ops.retired to pg_monitor',
   );
 
-  await expect(migrate(server.settings.DATABASE_URL)).resolves.toMatchObject({ currency: 'BRL' });
+  await expect(migrateDatabase(server.settings.DATABASE_URL)).resolves.toMatchObject({
+    currency: 'BRL',
+  });
 });
 
 test.for([
@@ -89,14 +91,16 @@ test.for([
 ])("refuses to drop the operator's %s", async ([description, statement], { server }) => {
   await runAsOwner(server, statement);
 
-  await expect(migrate(server.settings.DATABASE_URL)).rejects.toThrow(description);
+  await expect(migrateDatabase(server.settings.DATABASE_URL)).rejects.toThrow(description);
 });
 
 test('lets several servers migrate an empty database at once', async () => {
   const url = await createEmptyDatabase();
   const options = { timeZone: 'Europe/Lisbon', currency: 'EUR', skipUnchangedRoutines: true };
 
-  const deployments = await Promise.all(Array.from({ length: 4 }, () => migrate(url, options)));
+  const deployments = await Promise.all(
+    Array.from({ length: 4 }, () => migrateDatabase(url, options)),
+  );
 
   expect(deployments).toEqual(Array(4).fill({ time_zone: 'Europe/Lisbon', currency: 'EUR' }));
 });
@@ -104,7 +108,7 @@ test('lets several servers migrate an empty database at once', async () => {
 test('restarts on an unchanged release without locking the tables', async ({ server }) => {
   await server.runAsOperator('begin; select from booking');
 
-  const migration = migrate(server.settings.DATABASE_URL, {
+  const migration = migrateDatabase(server.settings.DATABASE_URL, {
     skipUnchangedRoutines: true,
     lockTimeoutMs: 10,
   });
@@ -115,29 +119,31 @@ test('restarts on an unchanged release without locking the tables', async ({ ser
 test('gives up on tables that an open transaction holds', async ({ server }) => {
   await server.runAsOperator('begin; select from booking');
 
-  await expect(migrate(server.settings.DATABASE_URL, { lockTimeoutMs: 10 })).rejects.toThrow(
-    'could not lock the tables',
-  );
+  await expect(
+    migrateDatabase(server.settings.DATABASE_URL, { lockTimeoutMs: 10 }),
+  ).rejects.toThrow('could not lock the tables');
 });
 
 test('refuses a database that a newer release has migrated', async ({ server }) => {
   await runAsOwner(server, 'insert into schema_version (version) values (999)');
 
   await expect(
-    migrate(server.settings.DATABASE_URL, { skipUnchangedRoutines: true }),
+    migrateDatabase(server.settings.DATABASE_URL, { skipUnchangedRoutines: true }),
   ).rejects.toThrow('schema version 999');
 });
 
 test('refuses a migration file that changed after it was applied', async ({ server }) => {
   await runAsOwner(server, `update schema_version set md5 = 'other' where version = 2`);
 
-  await expect(migrate(server.settings.DATABASE_URL)).rejects.toThrow('[2]: the file changed');
+  await expect(migrateDatabase(server.settings.DATABASE_URL)).rejects.toThrow(
+    '[2]: the file changed',
+  );
 });
 
 test('leaves a running server able to serve a ride', async ({ server, rider, driver, route }) => {
   await driveTrip(server, driver, await bookTrip(rider, route));
 
-  await migrate(server.settings.DATABASE_URL);
+  await migrateDatabase(server.settings.DATABASE_URL);
 
   await driveTrip(server, driver, await bookTrip(rider, route, { start_date: '2027-03-02' }));
   expect(server.processor.debits).toHaveLength(2);

@@ -83,7 +83,10 @@ async function upgradeSchema(client: pg.Client, options: MigrationOptions): Prom
 }
 
 /** Applies pending table migrations and reapplies the routines, in one transaction under a lock. */
-export async function migrate(url: string, options: MigrationOptions = {}): Promise<Deployment> {
+export async function migrateDatabase(
+  url: string,
+  options: MigrationOptions = {},
+): Promise<Deployment> {
   const { timeZone, currency, lockTimeoutMs = DEFAULT_LOCK_TIMEOUT_MS } = options;
 
   async function runTransaction(client: pg.Client): Promise<Deployment> {

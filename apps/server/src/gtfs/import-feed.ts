@@ -56,7 +56,7 @@ export async function importFeed(
   onProgress(`Building the timetable from ${formatCount(feed.trips.length, 'trip')}`);
   const { departures, omissions } = buildTimetable(feed, { asOf, today, lineIds });
 
-  return db.transaction(async (transaction) => {
+  return db.runTransaction(async (transaction) => {
     // Excludes other imports and edits to routes. Reads and bookings continue.
     if (!isDryRun) await transaction.query(sql`lock table route in share row exclusive mode`);
     const allRoutes = await listRoutes(transaction);

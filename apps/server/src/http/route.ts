@@ -1,7 +1,7 @@
 import type { Endpoint, EndpointOutput, ParsedInput } from '@shuttle/domain/contract/endpoint';
 import { ApiError } from '@shuttle/domain/contract/errors';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { authenticate, type User } from '../accounts/sessions';
+import { authenticateSession, type User } from '../accounts/sessions';
 import type { Services } from '../services';
 import { describeEndpoint } from './openapi';
 import { createRequestLimiter, getNetworkKey } from './request-limit';
@@ -47,14 +47,14 @@ export function registerRoutes(app: FastifyInstance, services: Services, routes:
   const limitUser = createRequestLimiter(MAX_USER_REQUESTS_PER_MINUTE);
   const limitNetwork = createRequestLimiter(MAX_PUBLIC_REQUESTS_PER_MINUTE);
 
-  async function authorize(request: FastifyRequest, { access }: Endpoint): Promise<void> {
+  async function authorizeRequest(request: FastifyRequest, { access }: Endpoint): Promise<void> {
     if (access === 'public') return limitNetwork(getNetworkKey(request.ip));
 
     const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
     const claims = services.tokens.verify(token);
     // The session is counted first, so that a revoked token cannot use up its owner's allowance.
     await limitSession(claims.sid);
-    request.user = await authenticate(services.db, claims);
+    request.user = await authenticateSession(services.db, claims);
     await limitUser(claims.sub);
     if (access !== 'user' && access !== request.user.role) {
       throw new ApiError(403, 'wrong_role', `Only a ${access} can do this.`);
@@ -69,7 +69,7 @@ export function registerRoutes(app: FastifyInstance, services: Services, routes:
       schema: describeEndpoint(endpoint),
       onRequest: async (request, reply) => {
         reply.header('cache-control', 'no-store');
-        await authorize(request, endpoint);
+        await authorizeRequest(request, endpoint);
       },
       handler: async (request, reply) => {
         const { params, query, body, user } = request;

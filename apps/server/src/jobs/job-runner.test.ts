@@ -3,12 +3,12 @@ import { createMetrics } from '../http/metrics';
 import { createLogger } from '../logger';
 import { createJobRunner } from './job-runner';
 
-const runBatch = vi.hoisted(() => vi.fn());
-vi.mock('./jobs', () => ({ JOBS: { generate_runs: { intervalSeconds: 600, runBatch } } }));
+const runBatch = vi.fn();
+const jobs = { generate_runs: { intervalSeconds: 600, runBatch } };
 
 function startRunner() {
   const db = { query: vi.fn() };
-  const runner = createJobRunner({ db, logger: createLogger('silent') }, createMetrics());
+  const runner = createJobRunner({ db, logger: createLogger('silent') }, createMetrics(), jobs);
   runner.startSweeps();
   return { runner, db };
 }

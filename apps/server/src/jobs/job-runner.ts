@@ -11,7 +11,11 @@ function ignoreLoggedError(): void {}
  * Tables are the only queue: each job claims its due rows with row locks, so any number of servers
  * may run it. A periodic sweep finds work that a crashed server or a console edit left behind.
  */
-export function createJobRunner(dependencies: Dependencies, metrics: Metrics): JobRunner {
+export function createJobRunner(
+  dependencies: Dependencies,
+  metrics: Metrics,
+  jobs = JOBS,
+): JobRunner {
   const latestPasses = new Map<JobName, Promise<void>>();
   const waitingPasses = new Map<JobName, Promise<void>>();
   const timers = new Map<JobName, NodeJS.Timeout>();
@@ -24,7 +28,7 @@ export function createJobRunner(dependencies: Dependencies, metrics: Metrics): J
     try {
       let hasMore = true;
       while (hasMore && !signal.aborted) {
-        hasMore = (await JOBS[name].runBatch(dependencies, signal)) === true;
+        hasMore = (await jobs[name].runBatch(dependencies, signal)) === true;
       }
       endTimer({ outcome: 'succeeded' });
     } catch (error) {
@@ -45,7 +49,7 @@ export function createJobRunner(dependencies: Dependencies, metrics: Metrics): J
   }
 
   async function runSweep(name: JobName): Promise<void> {
-    let delaySeconds = JOBS[name].intervalSeconds;
+    let delaySeconds = jobs[name].intervalSeconds;
     try {
       await run(name);
       await dependencies.db.query(sql`
@@ -60,7 +64,7 @@ export function createJobRunner(dependencies: Dependencies, metrics: Metrics): J
   }
 
   function startSweeps(): void {
-    for (const name of Object.keys(JOBS) as JobName[]) void runSweep(name);
+    for (const name of Object.keys(jobs) as JobName[]) void runSweep(name);
   }
 
   async function stop(): Promise<void> {

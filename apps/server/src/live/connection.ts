@@ -8,7 +8,7 @@ import {
   type Topic,
 } from '@shuttle/domain/contract/live';
 import type { WebSocket } from 'ws';
-import { authenticate } from '../accounts/sessions';
+import { authenticateSession } from '../accounts/sessions';
 import { createUnauthenticatedError, type Claims } from '../accounts/tokens';
 import { toApiError } from '../http/errors';
 import type { Services } from '../services';
@@ -101,7 +101,7 @@ export class Connection {
   receiveChange(topic: Topic): void {
     this.enqueue(async () => {
       if (!this.claims) return;
-      if (topic === 'account') await authenticate(this.services.db, this.claims);
+      if (topic === 'account') await authenticateSession(this.services.db, this.claims);
       this.send({ type: 'changed', topic });
       if (ACCESS_TOPICS.includes(topic)) await this.refreshGrant(this.claims);
     });
@@ -168,7 +168,7 @@ export class Connection {
     // Indexed before the check, so that a revocation during the check is not missed.
     this.claims = claims;
     this.index.byUserId.add(claims.sub, this);
-    await authenticate(this.services.db, claims);
+    await authenticateSession(this.services.db, claims);
     this.index.unauthenticatedByNetwork.delete(this.network, this);
     this.send({ type: 'ready' });
   }

@@ -27,7 +27,7 @@ export async function startEventListener(url: string, handlers: Handlers): Promi
   let client: pg.Client | null = null;
   let pendingCheck: Promise<void> | null = null;
 
-  async function disconnect(lostClient: pg.Client | null): Promise<void> {
+  async function closeConnection(lostClient: pg.Client | null): Promise<void> {
     if (lostClient === null || lostClient !== client) return;
     client = null;
     handlers.onDisconnect();
@@ -42,9 +42,9 @@ export async function startEventListener(url: string, handlers: Handlers): Promi
     }
   }
 
-  async function connect(): Promise<void> {
+  async function openConnection(): Promise<void> {
     const newClient = await connectClient(url);
-    newClient.on('end', () => void disconnect(newClient));
+    newClient.on('end', () => void closeConnection(newClient));
     newClient.on('notification', receiveNotification);
     try {
       await pTimeout(newClient.query('listen shuttle_event'), { milliseconds: CHECK_TIMEOUT_MS });
@@ -61,14 +61,14 @@ export async function startEventListener(url: string, handlers: Handlers): Promi
     try {
       if (checkedClient)
         await pTimeout(checkedClient.query('select'), { milliseconds: CHECK_TIMEOUT_MS });
-      else await connect();
+      else await openConnection();
     } catch {
-      await disconnect(checkedClient);
+      await closeConnection(checkedClient);
     }
     pendingCheck = null;
   }
 
-  await connect();
+  await openConnection();
   const timer = setInterval(() => (pendingCheck ??= checkConnection()), CHECK_INTERVAL_MS);
 
   return {
@@ -76,7 +76,7 @@ export async function startEventListener(url: string, handlers: Handlers): Promi
     stop: async () => {
       clearInterval(timer);
       await pendingCheck;
-      await disconnect(client);
+      await closeConnection(client);
     },
   };
 }

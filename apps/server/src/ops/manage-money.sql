@@ -101,6 +101,10 @@ begin
     return 'The mark was dismissed.';
   end if;
 
+  perform app.refuse('invalid_edit', 'That run has not started, so the mark cannot be applied yet.',
+    'Accept it once the run is in progress or over.')
+  from run where id = marked.run_id and status = 'scheduled';
+
   if exists (select from run where id = marked.run_id and status = 'in_progress') then
     update booking set status = mark where id = marked.id;
     return 'The mark was applied to the run in progress.';

@@ -14,7 +14,7 @@ export const paymentRoutes = [
   defineRoute(contract.saveCard, async (context) => {
     const { db, user, body } = context;
     await limitUserAction(context, 'payment', MAX_PAYMENT_ACTIONS_PER_HOUR);
-    await db.transaction(async (transaction) => {
+    await db.runTransaction(async (transaction) => {
       await transaction.query(sql`
         insert into payment_method (user_id, provider_token, brand, last4)
         values (${user.id}, ${body.token}, ${body.brand}, ${body.last4})

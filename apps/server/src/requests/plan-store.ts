@@ -49,7 +49,7 @@ async function insertProposal(transaction: Queryable, proposal: Proposal): Promi
 }
 
 export function saveProposals(db: Database, proposals: Proposal[]): Promise<number[]> {
-  return db.transaction(async (transaction) => {
+  return db.runTransaction(async (transaction) => {
     await transaction.query(sql`delete from proposal where ${IS_REPLACEABLE_DRAFT}`);
     const ids: number[] = [];
     for (const proposal of proposals) ids.push(await insertProposal(transaction, proposal));

@@ -36,7 +36,7 @@ begin
     select * into marked from booking where id = action.booking_id and run_id = target.id;
     if not found or marked.status = 'requested' or marked.cancel_reason <> 'run_cancelled' then
       return 'booking_cancelled';
-    elsif target.status = 'scheduled' then
+    elsif target.status = 'scheduled' and is_current_driver then
       return 'not_started';
     elsif target.status <> 'in_progress' or not is_current_driver then
       return app.keep_late_mark(marked, action.status);
@@ -60,6 +60,21 @@ begin
   return 'applied';
 end $$;
 
+create function app.record_replaced_driver() returns trigger
+language plpgsql as $$
+begin
+  -- The profile is gone when account deletion is what unassigned the driver.
+  insert into replaced_driver (run_id, driver_id)
+  select old.id, id from profile where id = old.driver_id
+  on conflict do nothing;
+  return null;
+end $$;
+
+create trigger record_replaced_driver after update of driver_id on run
+  for each row
+  when (old.driver_id is distinct from new.driver_id and app.get_start_opening(old.departs_at) <= get_current_time())
+  execute function app.record_replaced_driver();
+
 -- Applies a driver's queued actions in order. A repeated action gets its first outcome again.
 create function app.apply_driver_actions(target_run_id uuid, sender_id uuid, actions jsonb)
 returns table (action_id uuid, outcome text)
@@ -72,7 +87,7 @@ begin
   where id = target_run_id
     and (
       driver_id = sender_id
-      or exists (select from run_action where run_id = run.id and run_action.driver_id = sender_id)
+      or exists (select from replaced_driver where run_id = run.id and driver_id = sender_id)
     )
   for no key update;
   if not found then
@@ -84,8 +99,8 @@ begin
     select run_action.outcome into outcome from run_action where run_id = target_run_id and id = action.id;
     if not found then
       outcome := app.perform_driver_action((select run from run where id = target_run_id), sender_id, action);
-      insert into run_action (run_id, id, driver_id, outcome)
-      values (target_run_id, action.id, sender_id, outcome);
+      insert into run_action (run_id, id, outcome)
+      values (target_run_id, action.id, outcome);
     end if;
     return next;
   end loop;

@@ -140,6 +140,20 @@ test("keeps a replaced driver's queued mark for the operator", async ({
   expect(response).toMatchObject({ results: [{ outcome: 'sent_to_operator' }], manifest: null });
 });
 
+test('keeps the marks of a driver who was replaced before their offline start arrived', async ({
+  server,
+  trip,
+  controls,
+}) => {
+  server.clock.set(toInstant('08:10'));
+  await server.runAsOperator('update run set driver_id = null where id = $1', [trip.run_id]);
+
+  await controls.startRun();
+  await controls.markRider(trip, 'boarded');
+
+  expect(await listProblems(server, trip.id)).toEqual(['late boarding mark']);
+});
+
 test("lists yesterday's unfinished run before today's", async ({ server, driver, controls }) => {
   await startOnTime(server, controls);
 

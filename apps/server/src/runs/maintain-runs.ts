@@ -8,7 +8,7 @@ export async function generateRuns({ db }: Dependencies): Promise<void> {
   const schedules = await db.query<{ id: string }>(sql`select id from schedule where active`);
   for (let start = 0; start < schedules.length; start += BATCH_SIZE) {
     const ids = schedules.slice(start, start + BATCH_SIZE).map((schedule) => schedule.id);
-    await db.transaction(async (transaction) => {
+    await db.runTransaction(async (transaction) => {
       // A locked schedule is being edited, and gets its runs from that edit or the next sweep.
       const { locked_ids } = await transaction.queryOne<{ locked_ids: string[] }>(sql`
         select array(select id from schedule where id = any (${ids}) for no key update skip locked) as locked_ids`);

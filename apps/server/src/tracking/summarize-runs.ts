@@ -38,7 +38,7 @@ async function saveSummary(transaction: Queryable, runId: string, plan: RunPlan)
 
 /** Keeps what one ended run teaches: its travel times, its punctuality and both estimators' error. */
 export function summarizeRuns({ db }: Pick<Dependencies, 'db'>): Promise<boolean> {
-  return db.transaction(async (transaction) => {
+  return db.runTransaction(async (transaction) => {
     const [ended] = await transaction.query<{
       run_id: string;
       plan: RunPlan;

@@ -13,7 +13,7 @@ const OUTCOME_TEXTS: Record<ActionOutcome, { title: string; detail?: string }> =
   applied: { title: 'Sent' },
   run_cancelled: { title: 'The operator cancelled this run', detail: 'Nobody on it is charged.' },
   sent_to_operator: {
-    title: 'The run was already closed',
+    title: 'The run was closed or reassigned',
     detail: 'Your marks were passed to the operator.',
   },
   booking_cancelled: {
@@ -22,7 +22,6 @@ const OUTCOME_TEXTS: Record<ActionOutcome, { title: string; detail?: string }> =
   },
   driver_replaced: {
     title: 'This run now has another driver',
-    detail: 'Tell the operator who rode with you.',
   },
   not_started: {
     title: 'The run had not started',

@@ -3,6 +3,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { lazy, Suspense, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { prepareQrDecoder } from '../../platform/qr-decoder';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Icon, type IconName } from '../../ui/icon';
@@ -14,7 +15,10 @@ import { BOARD, CHARCOAL } from '../../ui/theme';
 import { classifyScan, createRepeatFilter, explainScan, type ScanResult } from './classify-scan';
 import { markPassenger } from './driver-actions';
 
-const QrCamera = lazy(() => import('../../platform/qr-camera'));
+const QrCamera = lazy(async () => {
+  await prepareQrDecoder();
+  return import('../../platform/qr-camera');
+});
 
 /** Each result has its own words, icon and vibration: `pulsesMs` are the times of the pulses. */
 const SIGNALS: Record<

@@ -1,0 +1,1 @@
+module.exports = require('@shuttle/mobile/create-metro-config')(__dirname);
