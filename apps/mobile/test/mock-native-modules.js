@@ -94,7 +94,8 @@ jest.mock('@maplibre/maplibre-react-native', () => ({
 jest.mock('../src/route-files', () => {
   const directory = require('node:path').join(__dirname, '../src/app');
   const files = require('node:fs').readdirSync(directory, { recursive: true });
-  const keys = () => files.filter((file) => file.endsWith('.tsx')).map((file) => `./${file}`);
+  const keys = () =>
+    files.filter((file) => file.endsWith('.tsx')).map((file) => `./${String(file)}`);
   return { routeFiles: Object.assign((key) => require('../src/app/' + key), { keys }) };
 });
 
