@@ -1,3 +1,4 @@
+import { waitForInterruption } from '@shuttle/dev/testing/wait-for-interruption';
 import { runEntryPoint } from '@shuttle/server/cli/run-entry-point';
 import { Command, InvalidArgumentError } from 'commander';
 import { runAudit } from './audit/run-audit';
@@ -8,8 +9,6 @@ import { runWeek } from './run-week';
 import { startSystem } from './system/start-system';
 import { createWorld, type Context } from './workload/create-world';
 import { START_TIME_MS } from './workload/timetable';
-
-const INTERRUPTED_EXIT_CODE = 130;
 
 function parseSeed(text: string): number {
   if (/^\d+$/.test(text) && Number(text) <= MAX_SEED) return Number(text);
@@ -34,16 +33,7 @@ async function runFaultTest(context: Context): Promise<number> {
   return hasPassed ? 0 : 1;
 }
 
-// Without these listeners, a signal or an uncaught error would skip the cleanup.
-const interruption = new Promise<number>((resolve) => {
-  process.on('uncaughtException', (error) => {
-    console.error(error);
-    resolve(1);
-  });
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-    process.on(signal, () => resolve(INTERRUPTED_EXIT_CODE));
-  }
-});
+const interruption = waitForInterruption();
 
 await runEntryPoint(async () => {
   const records = new Records();

@@ -1,25 +1,16 @@
 import { InputError } from '../../cli/input-error';
+import { WEEKDAY_NAMES } from '../../cli/weekday-names';
 import { DATE, EXCEPTION_TYPE, ID, WEEKDAY_FLAG } from './cell-formats';
 import type { Service } from './feed-types';
 import type { FeedFiles } from './read-archive';
 import { readTable, readTableById, type Row } from './read-table';
-
-const WEEKDAY_COLUMNS = [
-  'monday',
-  'tuesday',
-  'wednesday',
-  'thursday',
-  'friday',
-  'saturday',
-  'sunday',
-];
 
 function parseService(row: Row, id: string): Service {
   const startDate = row.readRequired('start_date', DATE);
   const endDate = row.readRequired('end_date', DATE);
   if (endDate < startDate)
     throw row.createError(`end_date ${endDate} is before start_date ${startDate}.`);
-  const weekdays = WEEKDAY_COLUMNS.flatMap((column, index) =>
+  const weekdays = WEEKDAY_NAMES.flatMap((column, index) =>
     row.readRequired(column, WEEKDAY_FLAG) ? [index + 1] : [],
   );
   const weekly = weekdays.length > 0 ? { startDate, endDate, weekdays } : undefined;
@@ -31,7 +22,7 @@ export function readServices(files: FeedFiles): Map<string, Service> {
     files,
     {
       name: 'calendar',
-      requiredColumns: ['service_id', ...WEEKDAY_COLUMNS, 'start_date', 'end_date'],
+      requiredColumns: ['service_id', ...WEEKDAY_NAMES, 'start_date', 'end_date'],
       isOptional: true,
     },
     parseService,

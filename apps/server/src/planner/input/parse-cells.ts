@@ -1,14 +1,7 @@
 // Each parser returns undefined for text that is invalid or ambiguous.
 
-const WEEKDAY_NAMES = [
-  'monday',
-  'tuesday',
-  'wednesday',
-  'thursday',
-  'friday',
-  'saturday',
-  'sunday',
-];
+import { WEEKDAY_NAMES } from '../../cli/weekday-names';
+
 const WEEKDAY_ALIASES = new Map([
   ['weekdays', 'mon-fri'],
   ['weekends', 'sat-sun'],
